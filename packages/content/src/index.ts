@@ -1,0 +1,4 @@
+export * from './counts';
+export * from './divisions';
+export * from './surahs';
+export * from './verses';
