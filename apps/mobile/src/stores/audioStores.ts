@@ -1,0 +1,36 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createDownloadActions } from '@/audio/downloads';
+import {
+  createDownloadsState,
+  type DownloadActions,
+  type DownloadsState,
+} from '@/audio/downloadState';
+import { createPlaybackActions, type PlaybackOptions } from '@/audio/playback';
+import {
+  INITIAL_PLAYBACK_STATE,
+  type PlaybackActions,
+  type PlaybackState,
+} from '@/audio/playbackState';
+import type { AudioServices } from '@/services/audio';
+
+export type PlaybackStoreState = PlaybackState & PlaybackActions;
+export type DownloadsStoreState = DownloadsState & DownloadActions;
+
+export interface AudioStores {
+  playback: StoreApi<PlaybackStoreState>;
+  downloads: StoreApi<DownloadsStoreState>;
+}
+
+/** Calls no service, so the player, the timings and the storage are not touched at launch. */
+export function createAudioStores(services: AudioServices, options: PlaybackOptions): AudioStores {
+  return {
+    playback: createStore<PlaybackStoreState>((setState, getState) => ({
+      ...INITIAL_PLAYBACK_STATE,
+      ...createPlaybackActions(services, { getState, setState }, options),
+    })),
+    downloads: createStore<DownloadsStoreState>((setState, getState) => ({
+      ...createDownloadsState(),
+      ...createDownloadActions(services, { getState, setState }),
+    })),
+  };
+}

@@ -1,0 +1,11 @@
+import { FakeAudioFiles } from './fakeAudioFiles';
+import { FakeAudioPlayer } from './fakeAudioPlayer';
+import { createFakeAudioSource } from './fakeAudioSource';
+
+export function createFakeAudioServices() {
+  return {
+    audioSource: createFakeAudioSource(),
+    audioPlayer: new FakeAudioPlayer(),
+    audioFiles: new FakeAudioFiles(),
+  };
+}
