@@ -1,0 +1,55 @@
+import { normalizeArabicText } from '../normalization';
+
+const FOLDABLE_LETTER = /[\u0670أإآؤئىة]/;
+
+/** A final alef maqsura is written in everyday spelling too, so its dagger alef adds no letter. */
+const FINAL_ALEF_MAQSURA = /[ىي]\u0670$|\u0670[ىي]$/;
+
+/** A dagger alef, with the waw, ya or alef that carries it in words such as الصلوٰة and التورىٰة. */
+const LONG_ALEF = /(?:و\u0670|\u0670و)(?:ا$|(?=ة))|[ىا]\u0670|\u0670ى?/g;
+
+/**
+ * The index key of a word from `extractWords`: the base normalization, with a dagger alef written
+ * out and with one form for a hamza on waw, on ya or on the line.
+ */
+export function foldWord(word: string): string {
+  if (!FOLDABLE_LETTER.test(word)) return word;
+  const spelledWord = word.replace(FINAL_ALEF_MAQSURA, 'ى').replace(LONG_ALEF, 'ا');
+  return normalizeArabicText(spelledWord).replace(/[ؤئ]/g, 'ء');
+}
+
+export function foldDistinct(words: readonly string[]): string[] {
+  return Array.from(new Set(words.map(foldWord))).filter((key) => key !== '');
+}
+
+/** The keys that a query word stands for. A final يء is often typed as one letter, as in شئ. */
+export function listQueryKeys(word: string): string[] {
+  return word.endsWith('ئ') ? foldDistinct([word, `${word.slice(0, -1)}يء`]) : [foldWord(word)];
+}
+
+/**
+ * Adds keys that may belong to another word, such as بأس for بئس, so they are tried only after
+ * `listQueryKeys` finds nothing.
+ */
+export function listLooseQueryKeys(word: string): string[] {
+  return foldDistinct([
+    word,
+    word.replace(/\u0670/g, ''),
+    word.replace(/وة$/, 'اة'),
+    word.replace(/^اليل/, 'الليل'),
+    word.replace(/اوو?/, (letters) => (letters === 'او' ? 'اوو' : 'او')),
+    word.replace(/ئ/g, 'يء'),
+    word.replace(/[ءؤئ]ا?/g, 'ا'),
+    word.replace(/(.)[أإ]/g, '$1ء').replace(/آ/g, 'ءا'),
+  ]);
+}
+
+/** A final ة can only end a word, so such a query word is not a prefix. */
+export function endsWithTaMarbuta(word: string): boolean {
+  return word.endsWith('ة');
+}
+
+/** Leaves each hamza's bare seat, as in المومنون. Before a waw the usual seat is a waw. */
+export function removeHamzas(word: string): string {
+  return word.replace(/ؤ|ء(?=و)/g, 'و').replace(/ئ/g, 'ي');
+}

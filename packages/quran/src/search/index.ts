@@ -1,0 +1,2 @@
+export { createTextMatcher } from './textMatcher';
+export type * from './types';
