@@ -1,0 +1,2 @@
+export { createReferenceResolver, type ReferenceResolver } from './resolver';
+export type * from './types';
