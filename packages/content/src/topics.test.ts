@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { isValidVerseId, VERSE_COUNT, getVerseId } from './surahs';
+import { getVerseId, isValidVerseId, VERSE_COUNT } from './surahs';
 import { findTopic, listTopicHeadings, listTopics, listVerseTopics } from './topics';
 import { loadEnglishTexts } from './verses';
 
@@ -91,6 +91,9 @@ describe('the index', () => {
     ['disbelief', '57:20', 'الكفار as tillers'],
     ['wisdom', '47:20', 'محكمة as precise'],
     ['moses', '2:246', 'his name as a date'],
+    ['injustice', '3:140', 'the word only in a closing formula'],
+    ['grave', '60:13', 'the word only in a comparison'],
+    ['food', '66:1', 'a link only through a report outside the text'],
   ])('leaves out of %s the verse %s, which has %s', (topicId, verseId) => {
     expect(findTopic(topicId).verseIds).not.toContain(verseId);
   });

@@ -14,11 +14,41 @@ topics:
     verses: |
       3:33-37, 19:28, 66:12
 
+  birth-of-jesus:
+    english: The birth of Jesus
+    arabic: مولد عيسى
+    verses: |
+      3:45-47, 3:59, 19:16-33, 21:91, 23:50, 66:12
+
+  raising-of-jesus:
+    english: The claim of the crucifixion and the raising of Jesus
+    arabic: دعوى الصلب ورفع عيسى
+    verses: |
+      3:54-55, 4:157-159, 5:117
+
+  trinity:
+    english: The Trinity and the nature of Jesus
+    arabic: التثليث وحقيقة المسيح
+    verses: |
+      3:59, 3:79-80, 4:171-172, 5:17, 5:72-73, 5:75, 5:116-117, 9:30-31, 19:30, 19:34-36, 43:59
+
   disciples:
     english: The disciples of Jesus and the table
     arabic: الحواريون والمائدة
     verses: |
       3:52-53, 5:111-115, 61:14
+
+  prostration-to-adam:
+    english: The prostration to Adam and the refusal of Iblis
+    arabic: السجود لآدم وإباء إبليس
+    verses: |
+      2:34, 7:11-18, 15:28-40, 17:61-63, 18:50, 20:116, 38:71-83
+
+  forbidden-tree:
+    english: The forbidden tree and the descent to earth
+    arabic: الأكل من الشجرة والهبوط إلى الأرض
+    verses: |
+      2:35-38, 7:19-25, 7:27, 20:115, 20:117-123
 
   sons-of-adam:
     english: The two sons of Adam (Cain and Abel, Qabil and Habil)
@@ -26,12 +56,36 @@ topics:
     verses: |
       5:27-31
 
+  families-of-noah-and-lot:
+    english: The son of Noah and the wives of Noah and Lot
+    arabic: ابن نوح وامرأة نوح وامرأة لوط
+    verses: |
+      7:83, 11:42-43, 11:45-46, 11:81, 15:60, 26:171, 27:57, 29:32-33, 37:135, 66:10
+
+  she-camel:
+    english: The she-camel of Salih
+    arabic: ناقة صالح
+    verses: |
+      7:73, 7:77, 11:64-65, 17:59, 26:155-157, 54:27-29, 91:13-14
+
   father-of-abraham:
     english: Azar and the people of Abraham
     arabic: آزر وقوم إبراهيم
     verses: |
       2:258, 6:74, 6:78, 6:80-81, 6:83, 9:70, 9:114, 19:42-48, 21:52-68, 21:70, 22:43, 26:70-76,
       26:86, 29:16-17, 29:24-25, 37:85-87, 37:90, 37:94-98, 43:26, 60:4
+
+  king-and-abraham:
+    english: The king who argued with Abraham (Nimrod)
+    arabic: الذي حاجّ إبراهيم في ربه (النمرود)
+    verses: |
+      2:258
+
+  sacrifice-of-abraham:
+    english: The sacrifice of Abraham
+    arabic: قصة الذبيح
+    verses: |
+      37:100-107
 
   guests-of-abraham:
     english: The guests of Abraham and his wife (Sarah)
@@ -104,14 +158,27 @@ topics:
     english: Moses in Midian (Madyan)
     arabic: موسى في مدين
     verses: |
-      20:40, 28:22-29, 28:45
+      20:40, 28:22-29
+
+  signs-of-moses:
+    english: The staff of Moses, the nine signs and the plagues
+    arabic: عصا موسى والآيات التسع
+    verses: |
+      2:60, 7:106-108, 7:117, 7:130, 7:132-133, 7:160, 17:101, 20:17-23, 20:56, 20:69, 26:32-33,
+      26:45, 26:63, 27:10, 27:12, 28:31-32, 43:48, 79:20
 
   exodus:
     english: The exodus and the parting of the sea
     arabic: خروج بني إسرائيل وانفلاق البحر
     verses: |
-      2:49-50, 7:136-138, 8:54, 10:90-92, 17:103, 20:77-78, 20:80, 26:52-66, 28:40, 43:55, 44:23-24,
+      2:49-50, 7:136-138, 8:54, 10:90-92, 17:103, 20:77-78, 20:80, 26:52-67, 28:40, 43:55, 44:23-24,
       44:30, 51:40
+
+  wilderness:
+    english: The wilderness, the manna and the quails
+    arabic: التيه والمن والسلوى
+    verses: |
+      2:57, 2:60-61, 5:21-26, 7:160, 20:80-81
 
   golden-calf:
     english: The golden calf and the Samiri
@@ -290,8 +357,8 @@ topics:
     english: Makkah (Mecca)
     arabic: مكة المكرمة
     verses: |
-      2:125-126, 3:96-97, 6:92, 14:35, 14:37, 22:25, 27:91, 28:57, 29:67, 42:7, 43:31, 47:13, 48:24,
-      90:1-2, 95:3
+      2:125-126, 3:96-97, 6:92, 14:35, 14:37, 22:25, 27:91, 28:57, 29:67, 42:7, 43:31, 47:13,
+      48:24-25, 90:1-2, 95:3
 
   pilgrimage-sites:
     english: Safa, Marwah, Arafat and the Station of Abraham
