@@ -1,2 +1,12 @@
+export type { ClosestVerse } from './closestVerses';
+export { createSearchContext, type SearchContext, type SearchSources } from './context';
+export { foldDistinct, foldWord, removeHamzas } from './folding';
+export { findSearchHelp, type SearchAlternative, type SearchHelp, type Suggestion } from './help';
+export { buildIndex, type FormKey, type IndexedForm, type IndexedToken } from './indexBuilder';
+export { SpellingTier, type EncodedIndex } from './indexFormat';
+export { listStems } from './particles';
+export { findVerses, RESULT_ROW_LIMIT, runSearch } from './search';
 export { createTextMatcher } from './textMatcher';
 export type * from './types';
+export { listWordForms, type WordForm, type WordFormAnalysis } from './wordForms';
+export { extractWords } from './words';

@@ -15,7 +15,7 @@ const DECORATIVE_FORMS = /[\uFC5E-\uFC63\uFDFA\uFDFB\uFE70-\uFE7F]/g;
 const VERSE_NUMBER_GLYPH = /\s[\uFC00-\uFD1D](?=\s|$)/g;
 
 const BASMALA_LIGATURE = /\uFDFD/g;
-export const BASMALA = 'بسم الله الرحمن الرحيم';
+const BASMALA = 'بسم الله الرحمن الرحيم';
 
 const LATIN_ACCENTS = /[\u0300-\u036F]/g;
 
@@ -61,6 +61,7 @@ export function removeInvisibleCharacters(text: string): string {
 }
 
 function standardizeCharacters(text: string): string {
+  if (!UNUSUAL_CHARACTER.test(text)) return text;
   const unnumberedText = hasMushafMarks(text) ? text.replace(VERSE_NUMBER_GLYPH, ' ') : text;
   const composedText = removeInvisibleCharacters(unnumberedText)
     .replace(DECORATIVE_FORMS, '')
@@ -84,11 +85,7 @@ function standardizeCharacters(text: string): string {
  * punctuation. A word keeps its hamza seats, ة, ى and dagger alefs: see `foldWord`.
  */
 export function extractWords(text: string): string[] {
-  const unquotedText = text.replace(APOSTROPHES, '');
-  const standardText = UNUSUAL_CHARACTER.test(unquotedText)
-    ? standardizeCharacters(unquotedText)
-    : unquotedText;
-  return standardText.toLowerCase().match(WORD) ?? [];
+  return standardizeCharacters(text.replace(APOSTROPHES, '')).toLowerCase().match(WORD) ?? [];
 }
 
 /** Persian, Urdu and IndoPak texts write the conjunction و apart; the Quran's text never does. */
@@ -108,4 +105,9 @@ export function getWordLanguage(word: string): TextLanguage {
 
 export function joinHyphenatedWords(text: string): string {
   return text.replace(/\b[-\u2010\u2011]\b/g, '');
+}
+
+/** Counts what a reader sees as characters: a letter with its vowel signs is one. */
+export function countVisibleCharacters(text: string): number {
+  return standardizeCharacters(text).trim().length;
 }

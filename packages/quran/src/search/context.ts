@@ -1,0 +1,29 @@
+import type { ReferenceResolver } from '../reference/resolver';
+import type { Surah, VerseLocation } from '../types';
+import type { EncodedIndex } from './indexFormat';
+import { TextIndex } from './textIndex';
+import type { TextLanguage } from './types';
+import { WordMatcher } from './wordMatcher';
+
+export interface SearchSources extends Pick<
+  ReferenceResolver,
+  'resolveReference' | 'findGoToTargets'
+> {
+  surahs: readonly Surah[];
+  getVerseIndex: (location: VerseLocation) => number;
+  /** Called once for a language, when a query first has a word in it. */
+  loadIndex: (language: TextLanguage) => EncodedIndex;
+}
+
+export interface SearchContext extends SearchSources {
+  getMatcher: (language: TextLanguage) => WordMatcher;
+}
+
+export function createSearchContext(sources: SearchSources): SearchContext {
+  const matchers: Partial<Record<TextLanguage, WordMatcher>> = {};
+  return {
+    ...sources,
+    getMatcher: (language) =>
+      (matchers[language] ??= new WordMatcher(new TextIndex(sources.loadIndex(language)))),
+  };
+}

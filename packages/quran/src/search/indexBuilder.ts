@@ -1,0 +1,87 @@
+import { encodeAscending, encodeIntegers, encodeTable } from './encoding';
+import { encodeKeyProperties, type EncodedIndex, type KeyProperties } from './indexFormat';
+import { POSITIONS_PER_VERSE } from './spans';
+import type { TextLanguage } from './types';
+
+export interface FormKey extends KeyProperties {
+  key: string;
+}
+
+export interface IndexedForm {
+  text: string;
+  keys: FormKey[];
+}
+
+/** One token of the shown text. */
+export interface IndexedToken {
+  /** None for a symbol, and several for يا joined to a name or for a hyphenated word. */
+  words: IndexedForm[];
+  /** All of `words` written as one, where there are several. */
+  joinedForm?: IndexedForm;
+}
+
+interface FormOccurrences extends IndexedForm {
+  positions: number[];
+}
+
+function encodeKeys(forms: readonly IndexedForm[]): Pick<EncodedIndex, 'keys' | 'keyEntries'> {
+  const entriesByKey = new Map<string, number[]>();
+  forms.forEach(({ keys }, formId) => {
+    for (const formKey of keys) {
+      const entries = entriesByKey.get(formKey.key) ?? [];
+      entriesByKey.set(formKey.key, [...entries, formId, encodeKeyProperties(formKey)]);
+    }
+  });
+  const rows = Array.from(entriesByKey).sort(([first], [second]) => (first < second ? -1 : 1));
+  return {
+    keys: encodeTable(rows.map(([key]) => key)),
+    keyEntries: encodeTable(rows.map(([, entries]) => encodeIntegers(entries))),
+  };
+}
+
+/** `verses` holds the tokens of each verse, by verse index. Runs in the content build only. */
+export function buildIndex(
+  language: TextLanguage,
+  verses: readonly (readonly IndexedToken[])[],
+): EncodedIndex {
+  const occurrencesByForm = new Map<string, FormOccurrences>();
+  const positionsAfterSymbols: number[] = [];
+  const positionsInsideTokens: number[] = [];
+
+  function addOccurrence(form: IndexedForm, position: number): void {
+    // One everyday word is several forms where the mushaf spells it in several ways.
+    const identity = [form.text, ...form.keys.map(({ key }) => key)].join();
+    const occurrences = occurrencesByForm.get(identity) ?? { ...form, positions: [] };
+    occurrences.positions.push(position);
+    occurrencesByForm.set(identity, occurrences);
+  }
+
+  verses.forEach((tokens, verseIndex) => {
+    let position = verseIndex * POSITIONS_PER_VERSE;
+    for (const { words, joinedForm } of tokens) {
+      if (words.length === 0) positionsAfterSymbols.push(position);
+      if (joinedForm) addOccurrence(joinedForm, position);
+      words.forEach((word, wordIndex) => {
+        if (wordIndex > 0) positionsInsideTokens.push(position);
+        addOccurrence(word, position++);
+      });
+    }
+    if (position >= (verseIndex + 1) * POSITIONS_PER_VERSE) {
+      throw new RangeError(`verse index ${verseIndex} has ${POSITIONS_PER_VERSE} words or more`);
+    }
+  });
+
+  // Sorted, the forms that share a prefix share a block.
+  const forms = Array.from(occurrencesByForm)
+    .sort(([first], [second]) => (first < second ? -1 : 1))
+    .map(([, form]) => form);
+  return {
+    language,
+    verseCount: verses.length,
+    ...encodeKeys(forms),
+    formTexts: encodeTable(forms.map(({ text }) => text)),
+    formPositions: encodeTable(forms.map(({ positions }) => encodeAscending(positions))),
+    positionsAfterSymbols: encodeAscending(positionsAfterSymbols),
+    positionsInsideTokens: encodeAscending(positionsInsideTokens),
+  };
+}

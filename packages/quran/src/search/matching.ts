@@ -1,0 +1,120 @@
+import { Clause, intersectClauses } from './clause';
+import type { SearchContext } from './context';
+import { SpellingTier } from './indexFormat';
+import { hadCitation, removeCitations, splitPastedVerses } from './pastedText';
+import { matchIgnoringSpaces, matchPhrase } from './phrase';
+import type { SearchRequest, SearchScope, TextLanguage } from './types';
+import type { WordMatcher, WordRules } from './wordMatcher';
+import { extractQueryWords, getWordLanguage, hasMushafMarks, joinHyphenatedWords } from './words';
+
+/** One interpretation of a query. A query's result is the union of its interpretations. */
+export interface Conjunction {
+  clauses: readonly Clause[];
+  /** The verses that satisfy every clause. */
+  verseIndexes: readonly number[];
+}
+
+const LANGUAGES: readonly TextLanguage[] = ['ar', 'en'];
+
+export function createConjunction(clauses: readonly Clause[]): Conjunction {
+  return { clauses, verseIndexes: intersectClauses(clauses) };
+}
+
+function hasMatches({ verseIndexes }: Conjunction): boolean {
+  return verseIndexes.length > 0;
+}
+
+export function isInScope(language: TextLanguage, scope: SearchScope): boolean {
+  return scope === 'both' || scope === language;
+}
+
+export function getWordRules({ query, wholeWords }: SearchRequest): WordRules {
+  const tier = hasMushafMarks(query) ? SpellingTier.mushaf : SpellingTier.everyday;
+  return { tier, allowsParticles: !wholeWords, allowsSuffix: !wholeWords };
+}
+
+function loosenRules(rules: WordRules): WordRules {
+  return { ...rules, tier: SpellingTier.loose };
+}
+
+/** Typed text gets loose spelling or loose spacing, but not both, which would match noise. */
+function getUnspacedRules(rules: WordRules): WordRules {
+  return rules.tier === SpellingTier.everyday ? rules : loosenRules(rules);
+}
+
+/** Looser readings of an Arabic word are tried only while it finds nothing. */
+export function matchQueryWord(matcher: WordMatcher, word: string, rules: WordRules): Clause {
+  const clause = matcher.matchWord(word, rules);
+  if (clause.occurrenceCount > 0 || matcher.index.language !== 'ar') return clause;
+  const looseClause = matcher.matchWord(word, loosenRules(rules));
+  if (looseClause.occurrenceCount > 0) return looseClause;
+  return matchIgnoringSpaces(matcher, [word], getUnspacedRules(rules));
+}
+
+/** `words` are all in the matcher's language. */
+function matchInLanguage(
+  matcher: WordMatcher,
+  words: readonly string[],
+  request: SearchRequest,
+): Conjunction {
+  const isPhrase = request.mode === 'phrase' && words.length > 1;
+  const matchWithRules = (rules: WordRules): Conjunction =>
+    createConjunction(
+      isPhrase
+        ? [matchPhrase(matcher, words, rules)]
+        : words.map((word) => matchQueryWord(matcher, word, rules)),
+    );
+
+  const rules = getWordRules(request);
+  const strictResult = matchWithRules(rules);
+  if (hasMatches(strictResult) || matcher.index.language !== 'ar') return strictResult;
+  if (isPhrase || rules.tier === SpellingTier.mushaf) {
+    const looseResult = matchWithRules(loosenRules(rules));
+    if (hasMatches(looseResult)) return looseResult;
+  }
+  const unspacedResult = createConjunction([
+    matchIgnoringSpaces(matcher, words, getUnspacedRules(rules)),
+  ]);
+  return hasMatches(unspacedResult) ? unspacedResult : strictResult;
+}
+
+function matchWords(
+  context: SearchContext,
+  words: readonly string[],
+  request: SearchRequest,
+): Conjunction {
+  const [firstResult, secondResult] = LANGUAGES.flatMap((language) => {
+    const languageWords = words.filter((word) => getWordLanguage(word) === language);
+    if (languageWords.length === 0) return [];
+    const matcher = context.getMatcher(language);
+    return isInScope(language, request.scope)
+      ? matchInLanguage(matcher, languageWords, request)
+      : createConjunction([new Clause(matcher.index, [], [])]);
+  });
+  if (!firstResult) return createConjunction([]);
+  return secondResult
+    ? createConjunction([...firstResult.clauses, ...secondResult.clauses])
+    : firstResult;
+}
+
+/** Matches a words or phrase request, before its filters. */
+export function matchText(context: SearchContext, request: SearchRequest): Conjunction[] {
+  const text = removeCitations(request.query, context.findGoToTargets);
+  // A verse copied in both languages is looked up by the text that is in scope.
+  const matchVerse = (words: readonly string[]): Conjunction =>
+    matchWords(
+      context,
+      hadCitation(text)
+        ? words.filter((word) => isInScope(getWordLanguage(word), request.scope))
+        : words,
+      request,
+    );
+
+  const joinedText = joinHyphenatedWords(text);
+  const results = (joinedText === text ? [text] : [text, joinedText])
+    .map(extractQueryWords)
+    .map(matchVerse);
+  if (results.some(hasMatches)) return results;
+  const verseResults = splitPastedVerses(text).map(matchVerse);
+  return verseResults.every(hasMatches) ? verseResults : results;
+}
