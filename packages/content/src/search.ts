@@ -1,0 +1,41 @@
+import {
+  createSearchContext,
+  findSearchHelp,
+  listWordForms,
+  runSearch,
+  type EncodedIndex,
+  type SearchHelp,
+  type SearchOutcome,
+  type SearchRequest,
+  type TextLanguage,
+  type WordFormAnalysis,
+} from '@mathani/quran/search';
+import { findGoToTargets, resolveReference } from './references';
+import { getVerseIndex, SURAHS } from './surahs';
+
+function loadIndex(language: TextLanguage): EncodedIndex {
+  return language === 'ar'
+    ? (require('../generated/search-ar.json') as EncodedIndex)
+    : (require('../generated/search-en.json') as EncodedIndex);
+}
+
+const context = createSearchContext({
+  surahs: SURAHS,
+  getVerseIndex,
+  loadIndex,
+  resolveReference,
+  findGoToTargets,
+});
+
+export function searchQuran(request: SearchRequest): SearchOutcome {
+  return runSearch(context, request);
+}
+
+export function analyzeWordForms(request: SearchRequest): WordFormAnalysis {
+  return listWordForms(context, request);
+}
+
+/** For a request that found nothing. It is a separate call so that other searches do not pay for it. */
+export function getSearchHelp(request: SearchRequest): SearchHelp {
+  return findSearchHelp(context, request);
+}
