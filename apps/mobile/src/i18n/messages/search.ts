@@ -1,0 +1,3 @@
+import type { MessageCatalog } from '../types';
+
+export const SEARCH_MESSAGES = {} satisfies MessageCatalog;

@@ -1,0 +1,3 @@
+import type { MessageCatalog } from '../types';
+
+export const SETTINGS_MESSAGES = {} satisfies MessageCatalog;

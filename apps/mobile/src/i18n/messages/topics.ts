@@ -1,0 +1,3 @@
+import type { MessageCatalog } from '../types';
+
+export const TOPICS_MESSAGES = {} satisfies MessageCatalog;

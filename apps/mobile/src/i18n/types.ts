@@ -1,0 +1,13 @@
+import type { PluralCategory } from 'make-plural';
+
+export type Language = 'ar' | 'en';
+
+/** The form is selected by the `count` parameter, and a missing form falls back to `other`. */
+type PluralForms = Partial<Record<PluralCategory, string>> & { other: string };
+
+export type Message = Record<Language, string | PluralForms>;
+
+export type MessageCatalog = Record<`${string}.${string}`, Message>;
+
+/** Values for `{name}` placeholders. A number is formatted in the interface's digits. */
+export type MessageParameters = Record<string, string | number>;

@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+import { createLocale, type Locale } from './locale';
+import type { Language } from './types';
+
+const LOCALES = { ar: createLocale('ar'), en: createLocale('en') };
+
+export const LanguageContext = createContext<Language>('en');
+
+export function useLocale(): Locale {
+  return LOCALES[use(LanguageContext)];
+}

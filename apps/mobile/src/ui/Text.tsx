@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  Platform,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import type { Language } from '@/i18n/types';
+import { useLocale } from '@/i18n/useLocale';
+import { usePalette, type ColorRole } from '@/theme/palette';
+import { getInterfaceFontStyle, type FontWeight, type TextVariant } from '@/theme/typography';
+
+type Alignment = 'start' | 'center' | 'end';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorRole;
+  /** The text's own language, which sets its font and direction. Defaults to the interface's. */
+  language?: Language | undefined;
+  /** Relative to the direction of `language`. */
+  align?: Alignment;
+}
+
+function getTextAlign(
+  align: Alignment,
+  isTextRtl: boolean,
+  isLayoutRtl: boolean,
+): TextStyle['textAlign'] {
+  if (align === 'center') return 'center';
+  const isRightAligned = isTextRtl === (align === 'start');
+  // iOS and Android swap left and right in an RTL layout, and the browser does not.
+  const isSwapped = isLayoutRtl && Platform.OS !== 'web';
+  return isRightAligned === isSwapped ? 'left' : 'right';
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'primary',
+  language,
+  align = 'start',
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const locale = useLocale();
+  const palette = usePalette();
+  const textLanguage = language ?? locale.language;
+  const direction = textLanguage === 'ar' ? 'rtl' : 'ltr';
+  const languageProps =
+    Platform.OS === 'web'
+      ? { lang: textLanguage, dir: direction }
+      : { accessibilityLanguage: textLanguage };
+  const baseStyle: TextStyle = {
+    ...getInterfaceFontStyle(textLanguage, variant, weight),
+    color: palette[color],
+    textAlign: getTextAlign(align, direction === 'rtl', locale.isRtl),
+    writingDirection: direction,
+  };
+
+  return <NativeText {...languageProps} {...props} style={[baseStyle, style]} />;
+}
