@@ -6,3 +6,8 @@ export function getElement<Item>(items: ArrayLike<Item>, index: number): Item {
   }
   return item;
 }
+
+/** `[1, 2, …, count]`. */
+export function listNumbersUpTo(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index + 1);
+}

@@ -1,0 +1,1 @@
+export { ReadTab as default } from '@/screens/read/ReadTab';

@@ -1,0 +1,1 @@
+export { TabStack as default, STACK_ANCHORS as unstable_settings } from '@/screens/shell/TabStack';

@@ -1,0 +1,1 @@
+export { TopicsTab as default } from '@/screens/topics/TopicsTab';

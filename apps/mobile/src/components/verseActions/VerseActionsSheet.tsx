@@ -1,0 +1,56 @@
+import type { DisplayMode } from '@mathani/quran';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { useLocale } from '@/i18n/useLocale';
+import { MenuRow } from '@/ui/MenuRow';
+import { Sheet } from '@/ui/Sheet';
+import { openSimilarVerses, openTopic, openVerseStats } from '../navigation';
+import { useVerseSharing } from '../useVerseSharing';
+import type { VerseActions } from './useVerseActions';
+import { VerseTopics } from './VerseTopics';
+
+interface VerseActionsSheetProps {
+  actions: VerseActions;
+  displayMode: DisplayMode;
+}
+
+export function VerseActionsSheet({ actions, displayMode }: VerseActionsSheetProps): ReactNode {
+  const { location, actionsSheet } = actions;
+  const { formatMessage, formatVerseTitle } = useLocale();
+  const { copyVerses, shareVerse } = useVerseSharing();
+  if (!location) return null;
+
+  // Safari allows a clipboard write only inside the press handler.
+  const copyVerse = (): void => {
+    copyVerses([location], displayMode);
+    actionsSheet.close();
+  };
+
+  return (
+    <Sheet control={actionsSheet} title={formatVerseTitle(location)}>
+      <MenuRow icon={Copy} label={formatMessage('action.copy')} onPress={copyVerse} />
+      <MenuRow
+        icon={Share2}
+        label={formatMessage('action.share')}
+        onPress={() => actionsSheet.closeAndRun(() => shareVerse(location, displayMode))}
+      />
+      <MenuRow
+        icon={Columns2}
+        label={formatMessage('action.similar')}
+        onPress={() => actionsSheet.closeAndRun(() => openSimilarVerses(location))}
+      />
+      <MenuRow
+        icon={ChartColumn}
+        label={formatMessage('action.stats')}
+        onPress={() => actionsSheet.closeAndRun(() => openVerseStats(location))}
+      />
+      <VerseTopics
+        location={location}
+        onSelect={(topicId) => actionsSheet.closeAndRun(() => openTopic(topicId))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import type { VerseLocation } from '@mathani/quran';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useAppStore, useStores } from '@/stores/useAppStore';
+import {
+  createFollowController,
+  getPlaybackVerse,
+  getRecitedVerse,
+  type FollowController,
+} from './followController';
+import type { VerseScroller } from './verseScroller';
+
+interface RecitationFollow {
+  recitedVerse: number | null;
+  isSuspended: boolean;
+  controller: FollowController;
+}
+
+/** Connects a follow controller to the playback store. `initialLocation` is read on mount. */
+export function useRecitationFollow(
+  initialLocation: VerseLocation,
+  scroller: VerseScroller,
+): RecitationFollow {
+  const { surah, verse } = initialLocation;
+  const { playback } = useStores();
+  const isFocused = useIsFocused();
+  const recitedVerse = useAppStore('playback', (state) => getRecitedVerse(state, surah));
+  // A list that opens at another verse stays there until the user scrolls or asks to follow.
+  const [isSuspended, setIsSuspended] = useState(
+    getPlaybackVerse(playback.getState(), surah) !== verse,
+  );
+  const [controller] = useState(() =>
+    createFollowController({
+      surah,
+      isInitiallySuspended: isSuspended,
+      getPlaybackState: playback.getState,
+      animateToVerse: scroller.animateToVerse,
+      onSuspensionChange: setIsSuspended,
+    }),
+  );
+
+  useEffect(() => playback.subscribe(controller.handlePlaybackChange), [playback, controller]);
+  useEffect(() => controller.dispose, [controller]);
+  useEffect(() => {
+    if (isFocused) controller.syncList();
+  }, [controller, isFocused]);
+
+  return { recitedVerse, isSuspended, controller };
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useLocale } from '@/i18n/useLocale';
+import { Screen } from '@/ui/Screen';
+import { TabHeading } from '@/ui/TabHeading';
+
+export function SearchTab(): ReactNode {
+  const { formatMessage } = useLocale();
+  return (
+    <Screen>
+      <TabHeading title={formatMessage('tab.search')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLocale } from '@/i18n/useLocale';
+import { usePalette } from '@/theme/palette';
+import { TabBar } from './TabBar';
+import { TAB_DEFINITIONS } from './tabs';
+import { Toast } from './Toast';
+
+export function TabNavigator(): ReactNode {
+  const { isRtl } = useLocale();
+  const { page } = usePalette();
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+
+  return (
+    <LocaleProvider direction={isRtl ? 'rtl' : 'ltr'}>
+      <ThemeProvider value={navigationTheme}>
+        <Tabs
+          screenOptions={{ headerShown: false }}
+          tabBar={(props) => (
+            <View>
+              <Toast />
+              <TabBar {...props} />
+            </View>
+          )}
+        >
+          {TAB_DEFINITIONS.map(({ routeName }) => (
+            <Tabs.Screen key={routeName} name={routeName} />
+          ))}
+        </Tabs>
+      </ThemeProvider>
+    </LocaleProvider>
+  );
+}

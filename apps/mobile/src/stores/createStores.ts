@@ -1,0 +1,17 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Services } from '@/services/services';
+import { createAudioStores, type AudioStores } from './audioStores';
+import { createSavedDataStores, type SavedDataStores } from './savedDataStores';
+import { createToastStore, type ToastState } from './toastStore';
+
+export interface Stores extends SavedDataStores, AudioStores {
+  toast: StoreApi<ToastState>;
+}
+
+export function createStores(services: Services): Stores {
+  const savedDataStores = createSavedDataStores(services);
+  const audioStores = createAudioStores(services, {
+    shouldContinueNextSurah: () => savedDataStores.settings.getState().continueNextSurah,
+  });
+  return { ...savedDataStores, ...audioStores, toast: createToastStore() };
+}
