@@ -6,8 +6,28 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+export type FilePickResult =
+  { status: 'picked'; bytes: Uint8Array } | { status: 'tooLarge' } | { status: 'cancelled' };
+
+/** Moves a file into or out of the app through a system dialog. */
+export interface FileTransfer {
+  exportJsonFile(fileName: string, text: string): Promise<void>;
+  /** A file larger than `maxByteCount` is not read. */
+  pickFile(maxByteCount: number): Promise<FilePickResult>;
+}
+
+/** The native layout direction, which is fixed until the app reloads. */
+export interface NativeLayoutDirection {
+  isRightToLeft: boolean;
+  setRightToLeftForNextLoad(isRightToLeft: boolean): void;
+  reloadApp(): Promise<void>;
+}
+
 export interface SavedDataServices {
   storage: KeyValueStorage;
   /** Returns a random UUID. */
   generateId(): string;
+  fileTransfer: FileTransfer;
+  /** `null` in the browser, where the direction changes without a reload. */
+  layoutDirection: NativeLayoutDirection | null;
 }

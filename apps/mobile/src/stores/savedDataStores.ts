@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { SavedDataServices } from '@/services/savedData';
 import { createBookmarksStore, type BookmarksState } from './savedData/bookmarksStore';
+import { startLayoutDirectionSync } from './savedData/layoutDirectionSync';
 import { createPositionStore, type PositionState } from './savedData/positionStore';
 import { createRepository } from './savedData/repository';
 import { createSavedDataStore, type SavedDataState } from './savedData/savedDataStore';
@@ -15,13 +16,16 @@ export interface SavedDataStores {
   bookmarks: StoreApi<BookmarksState>;
 }
 
-export function createSavedDataStores({ storage, generateId }: SavedDataServices): SavedDataStores {
+export function createSavedDataStores(services: SavedDataServices): SavedDataStores {
+  const { storage, generateId, layoutDirection } = services;
   const repository = createRepository(storage);
-  return {
+  const stores = {
     savedData: createSavedDataStore(repository),
     settings: createSettingsStore(repository),
     position: createPositionStore(repository),
     searchHistory: createSearchHistoryStore(repository, generateId),
-    bookmarks: createBookmarksStore(repository, generateId),
+    bookmarks: createBookmarksStore(repository, services),
   };
+  if (layoutDirection) startLayoutDirectionSync(repository, stores.settings, layoutDirection);
+  return stores;
 }

@@ -1,4 +1,4 @@
-import type { KeyValueStorage, SavedDataServices } from '@/services/savedData';
+import type { FileTransfer, KeyValueStorage, SavedDataServices } from '@/services/savedData';
 
 export interface FakeStorage extends KeyValueStorage {
   entries: Map<string, string>;
@@ -9,8 +9,15 @@ export interface FakeStorage extends KeyValueStorage {
   isWriteFailing: boolean;
 }
 
+export interface FakeFileTransfer extends FileTransfer {
+  exportedFiles: { fileName: string; text: string }[];
+  /** The file that the picker returns; `null` cancels it. */
+  bytesToPick: Uint8Array | null;
+}
+
 export interface FakeSavedDataServices extends SavedDataServices {
   storage: FakeStorage;
+  fileTransfer: FakeFileTransfer;
 }
 
 function createFakeStorage(initialEntries: Record<string, string>): FakeStorage {
@@ -45,8 +52,29 @@ function createFakeStorage(initialEntries: Record<string, string>): FakeStorage 
   return storage;
 }
 
+function createFakeFileTransfer(): FakeFileTransfer {
+  const fileTransfer: FakeFileTransfer = {
+    exportedFiles: [],
+    bytesToPick: null,
+    async exportJsonFile(fileName, text) {
+      fileTransfer.exportedFiles.push({ fileName, text });
+    },
+    async pickFile(maxByteCount) {
+      const bytes = fileTransfer.bytesToPick;
+      if (!bytes) return { status: 'cancelled' };
+      return bytes.length > maxByteCount ? { status: 'tooLarge' } : { status: 'picked', bytes };
+    },
+  };
+  return fileTransfer;
+}
+
 export function createFakeSavedDataServices(
   initialEntries: Record<string, string> = {},
 ): FakeSavedDataServices {
-  return { storage: createFakeStorage(initialEntries), generateId: () => crypto.randomUUID() };
+  return {
+    storage: createFakeStorage(initialEntries),
+    generateId: () => crypto.randomUUID(),
+    fileTransfer: createFakeFileTransfer(),
+    layoutDirection: null,
+  };
 }

@@ -2,12 +2,21 @@ import { SURAHS } from '@mathani/content';
 import { getElement, parseVerseId, type VerseId } from '@mathani/quran';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { SavedDataServices } from '@/services/savedData';
+import {
+  getBookmarkFileName,
+  MAX_FILE_BYTES,
+  parseBookmarkFile,
+  serializeBookmarkFile,
+  type BookmarkFileError,
+} from './bookmarkFile';
+import { mergeBookmarks, type MergeReport } from './bookmarkMerge';
 import type { Collection } from './collection';
-import { bookmarkSchema, type Bookmark } from './records';
+import { bookmarkSchema, type Bookmark, type BookmarksByVerseId } from './records';
 import type { Repository } from './repository';
 import { getBookmarksKey } from './storageKeys';
 
-export type BookmarksByVerseId = Readonly<Record<VerseId, Bookmark>>;
+export type ImportResult = { report: MergeReport } | { error: BookmarkFileError };
 
 export interface BookmarksState {
   bookmarksByVerseId: BookmarksByVerseId;
@@ -16,6 +25,9 @@ export interface BookmarksState {
   /** Throws when `note` is longer than `MAX_NOTE_LENGTH`. */
   updateNote(verseId: VerseId, note: string): void;
   removeBookmark(verseId: VerseId): void;
+  exportBookmarks(): Promise<void>;
+  /** Resolves to `null` when the picker is cancelled. Rejects when the file cannot be opened. */
+  importBookmarks(): Promise<ImportResult | null>;
 }
 
 /**
@@ -30,13 +42,14 @@ function indexByVerseId(bookmarks: readonly Bookmark[]): BookmarksByVerseId {
   return index;
 }
 
-function omitBookmark(bookmarks: readonly Bookmark[], { id, verseId }: Bookmark): Bookmark[] {
-  return bookmarks.filter((other) => other.id !== id || other.verseId !== verseId);
+function omitBookmarks(records: readonly Bookmark[], omitted: readonly Bookmark[]): Bookmark[] {
+  const omittedByVerseId = indexByVerseId(omitted);
+  return records.filter(({ id, verseId }) => omittedByVerseId[verseId]?.id !== id);
 }
 
 export function createBookmarksStore(
   repository: Repository,
-  generateId: () => string,
+  { generateId, fileTransfer }: SavedDataServices,
 ): StoreApi<BookmarksState> {
   const collections = SURAHS.map(({ number }) =>
     repository.openCollection(getBookmarksKey(number), bookmarkSchema),
@@ -52,11 +65,15 @@ export function createBookmarksStore(
   }
 
   function upsertBookmarks(bookmarks: readonly Bookmark[]): void {
+    const batches = new Map<Collection<Bookmark>, Bookmark[]>();
     for (const bookmark of bookmarks) {
-      getCollection(bookmark.verseId).updateRecords((records) => [
-        ...omitBookmark(records, bookmark),
-        bookmark,
-      ]);
+      const collection = getCollection(bookmark.verseId);
+      const batch = batches.get(collection) ?? [];
+      batch.push(bookmark);
+      batches.set(collection, batch);
+    }
+    for (const [collection, batch] of batches) {
+      collection.updateRecords((records) => [...omitBookmarks(records, batch), ...batch]);
     }
     publishBookmarks();
   }
@@ -78,8 +95,22 @@ export function createBookmarksStore(
     removeBookmark(verseId) {
       const bookmark = get().bookmarksByVerseId[verseId];
       if (!bookmark) return;
-      getCollection(verseId).updateRecords((records) => omitBookmark(records, bookmark));
+      getCollection(verseId).updateRecords((records) => omitBookmarks(records, [bookmark]));
       publishBookmarks();
+    },
+    exportBookmarks() {
+      const text = serializeBookmarkFile(Object.values(get().bookmarksByVerseId));
+      return fileTransfer.exportJsonFile(getBookmarkFileName(new Date()), text);
+    },
+    async importBookmarks() {
+      const pickResult = await fileTransfer.pickFile(MAX_FILE_BYTES);
+      if (pickResult.status === 'cancelled') return null;
+      if (pickResult.status === 'tooLarge') return { error: { cause: 'tooLarge' } };
+      const file = parseBookmarkFile(pickResult.bytes);
+      if ('error' in file) return file;
+      const { changedBookmarks, report } = mergeBookmarks(get().bookmarksByVerseId, file.bookmarks);
+      upsertBookmarks(changedBookmarks);
+      return { report };
     },
   }));
   repository.addReadListener(publishBookmarks);

@@ -1,4 +1,5 @@
 import { isValidLocation, isValidVerseId } from '@mathani/content';
+import type { VerseId } from '@mathani/quran';
 import * as v from 'valibot';
 
 export const MIN_FONT_SIZE = 16;
@@ -60,7 +61,11 @@ export const acknowledgementSchema = v.object({
   formatVersion: v.number(),
 });
 
+/** The direction that the last reload was meant to apply. */
+export const reloadAttemptSchema = v.object({ isRightToLeft: v.boolean() });
+
 export type Settings = v.InferOutput<typeof settingsSchema>;
 export type ReadingPosition = v.InferOutput<typeof readingPositionSchema>;
 export type SearchHistoryEntry = v.InferOutput<typeof searchHistoryEntrySchema>;
 export type Bookmark = v.InferOutput<typeof bookmarkSchema>;
+export type BookmarksByVerseId = Readonly<Record<VerseId, Bookmark>>;

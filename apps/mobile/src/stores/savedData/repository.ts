@@ -61,10 +61,14 @@ export function createRepository(storage: KeyValueStorage): Repository {
 
   async function writeDirtyCollections(): Promise<void> {
     const dirty = collections.filter(({ isRead, isDirty }) => isRead && isDirty);
+    if (dirty.length === 0) return;
     const results = await Promise.allSettled(
       dirty.map((collection) => collection.writeToStorage()),
     );
-    status.setState({ hasWriteFailure: results.some((result) => result.status === 'rejected') });
+    const hasWriteFailure = results.some((result) => result.status === 'rejected');
+    status.setState({ hasWriteFailure });
+    // A collection may have changed during the write.
+    if (!hasWriteFailure) await writeDirtyCollections();
   }
 
   async function writeCollections(): Promise<boolean> {

@@ -7,6 +7,7 @@ export const SETTINGS_KEY = `${KEY_PREFIX}settings`;
 export const POSITION_KEY = `${KEY_PREFIX}position`;
 export const SEARCH_HISTORY_KEY = `${KEY_PREFIX}search-history`;
 export const ACKNOWLEDGEMENT_KEY = `${KEY_PREFIX}acknowledgement`;
+export const RELOAD_ATTEMPT_KEY = `${KEY_PREFIX}reload-attempt`;
 
 /** One key a surah keeps every value far below Android's limit of about 2 MB a key. */
 export function getBookmarksKey(surahNumber: number): string {
