@@ -1,4 +1,9 @@
-import { findSimilarPairs, type SimilarPair } from '@mathani/quran/similarity';
+import {
+  encodePassages,
+  findPassages,
+  findSimilarPairs,
+  type SimilarPair,
+} from '@mathani/quran/similarity';
 import type { PairTable } from '../../src/similar';
 import { writeGeneratedJson } from '../output';
 import type { Sources } from '../sources';
@@ -12,6 +17,15 @@ function buildPairTable(pairs: readonly SimilarPair[]): PairTable {
   return table;
 }
 
-export function runStep({ mushafTexts }: Sources): void {
-  writeGeneratedJson('similar-pairs', buildPairTable(findSimilarPairs(mushafTexts)));
+export function runStep({ surahs, mushafTexts }: Sources): void {
+  const pairs = findSimilarPairs(mushafTexts);
+  const passages = findPassages({
+    texts: mushafTexts,
+    surahNumbers: surahs.flatMap(({ number, verseCount }) =>
+      Array<number>(verseCount).fill(number),
+    ),
+    excludedPairs: pairs,
+  });
+  writeGeneratedJson('similar-pairs', buildPairTable(pairs));
+  writeGeneratedJson('similar-passages', passages.map(encodePassages));
 }

@@ -1,5 +1,5 @@
 import { getElement } from '../arrays';
-import { buildInvertedIndex, type InvertedIndex } from './invertedIndex';
+import { buildInvertedIndex, countSharedKeys } from './invertedIndex';
 import { listBigrams, listWords } from './words';
 
 /** Two verse indexes, with `verseA < verseB`, and their score from 0 to 1. */
@@ -14,21 +14,6 @@ const WORD_WEIGHT = 0.6;
 const BIGRAM_WEIGHT = 0.4;
 /** Scores are rounded because 0.6 × 0.75 is 0.44999999999999996 in floating point. */
 const SCORE_PRECISION = 1e6;
-
-/** For each verse index, how many of `terms` that verse contains. */
-function countSharedTerms(
-  terms: ReadonlySet<string>,
-  index: InvertedIndex<string>,
-  verseCount: number,
-): Uint8Array {
-  const counts = new Uint8Array(verseCount);
-  for (const term of terms) {
-    for (const verseIndex of index.get(term) ?? []) {
-      counts[verseIndex] = (counts[verseIndex] ?? 0) + 1;
-    }
-  }
-  return counts;
-}
 
 function computeJaccardIndex(sharedCount: number, sizeA: number, sizeB: number): number {
   return sharedCount / (sizeA + sizeB - sharedCount);
@@ -45,8 +30,8 @@ export function findSimilarPairs(texts: readonly string[]): SimilarPair[] {
 
   const pairs: SimilarPair[] = [];
   verses.forEach(({ words, bigrams }, verseA) => {
-    const sharedWordCounts = countSharedTerms(words, wordIndex, verses.length);
-    const sharedBigramCounts = countSharedTerms(bigrams, bigramIndex, verses.length);
+    const sharedWordCounts = countSharedKeys(words, wordIndex, verses.length);
+    const sharedBigramCounts = countSharedKeys(bigrams, bigramIndex, verses.length);
     for (let verseB = verseA + 1; verseB < verses.length; verseB++) {
       const sharedWordCount = sharedWordCounts[verseB];
       if (!sharedWordCount) continue;
