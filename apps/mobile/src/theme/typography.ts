@@ -40,11 +40,12 @@ export function getCalligraphyStyle(fontSize: number): TextStyle {
   return { fontFamily: 'AmiriQuran' satisfies FontFamily, fontSize, lineHeight: fontSize * 2 };
 }
 
-/** Pause marks sit above the font's ascent, so the first line needs top padding. */
+/** Pause marks and vowels extend beyond the line box, so the first and last line need padding. */
 export function getVerseFontStyle(fontSize: number): TextStyle {
   return {
     ...getCalligraphyStyle(fontSize),
     lineHeight: Math.round(fontSize * 2.4),
     paddingTop: Math.round(fontSize * 0.4),
+    paddingBottom: Math.round(fontSize * 0.2),
   };
 }

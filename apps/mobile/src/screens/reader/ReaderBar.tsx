@@ -40,12 +40,12 @@ export function ReaderBar({
   }));
 
   return (
-    <View className="min-h-14 flex-row items-center pe-3 ps-1">
+    <View className="min-h-14 flex-row items-center pe-2 ps-1">
       <BackButton />
       <Touchable
         aria-label={`${formatMessage('goTo.title')}: ${getSurahName(surah)}`}
         onPress={onGoToVerse}
-        className="min-h-touch flex-1 flex-row items-center pe-2.5"
+        className="-ms-1.5 min-h-touch flex-1 flex-row items-center pe-2"
       >
         <Animated.View style={[{ flex: 1 }, nameStyle]}>
           <Text

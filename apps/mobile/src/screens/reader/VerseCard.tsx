@@ -39,7 +39,7 @@ export const VerseCard = memo(function VerseCard({
     <View
       ref={(view) => void scroller.rowViews.set(verse, view)}
       collapsable={false}
-      className="px-gutter py-1"
+      className="px-gutter"
     >
       <Pressable
         testID={`verse-card-${formatVerseId(location)}`}

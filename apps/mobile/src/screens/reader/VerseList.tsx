@@ -24,7 +24,12 @@ import { SurahHeading } from './SurahHeading';
 import { useAnimatedScroll } from './useAnimatedScroll';
 import { useRecitationFollow } from './useRecitationFollow';
 import { VerseCard, type VerseCardActions } from './VerseCard';
-import { createVerseScroller, getScrollTarget, type VerseScroller } from './verseScroller';
+import {
+  createVerseScroller,
+  getScrollTarget,
+  ROW_GAP_PX,
+  type VerseScroller,
+} from './verseScroller';
 
 interface VerseListProps extends VerseCardActions {
   ref: Ref<VerseScroller>;
@@ -43,6 +48,7 @@ const CENTER_OVERLAP_PX = 40;
 /** The distance from the surah's name to the bottom of its heading. */
 const HEADING_NAME_INSET_PX = 120;
 const ESTIMATED_ROW_HEIGHT = 320;
+const CONTENT_STYLE = { gap: ROW_GAP_PX };
 // Without this, a touch browser takes horizontal pans before the surah swipe sees them.
 const LIST_STYLE = Platform.select({
   web: { flex: 1, touchAction: 'pan-y' } as ViewStyle,
@@ -111,6 +117,7 @@ export function VerseList({
         ref={scroller.listRef}
         refScrollView={animatedScroll.scrollViewRef}
         style={LIST_STYLE}
+        contentContainerStyle={CONTENT_STYLE}
         data={verseNumbers}
         extraData={`${highlightedVerse} ${recitedVerse} ${displayMode} ${fontSize}`}
         keyExtractor={String}

@@ -31,6 +31,7 @@ interface VerseScrollerOptions {
   onVerseChange: (verse: number) => void;
 }
 
+export const ROW_GAP_PX = 12;
 const TOLERANCE_PX = 1;
 /** Rows further away than this many viewports have estimated positions, so an animation misses. */
 const MAX_ANIMATED_VIEWPORTS = 2;
@@ -101,9 +102,10 @@ export function createVerseScroller({
 
   async function animateToVerse(verse: number, progress = 0): Promise<void> {
     const state = isReady ? listRef.current?.getState() : undefined;
-    const height = state?.sizeAtIndex(verse - 1);
-    if (!state || !height) return centerVerse(verse);
+    const heightWithGap = state?.sizeAtIndex(verse - 1);
+    if (!state || !heightWithGap) return centerVerse(verse);
 
+    const height = heightWithGap - ROW_GAP_PX;
     const row = { top: headerHeight + state.positionAtIndex(verse - 1), height };
     const text = textExtents.get(verse) ?? { top: 0, height };
     const offset = getCenteringOffset(row, state.scrollLength, text.top + progress * text.height);
