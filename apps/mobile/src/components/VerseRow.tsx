@@ -21,6 +21,7 @@ export interface VerseRowProps extends Omit<VerseBodyProps, 'fontSize'> {
   footer?: ReactNode;
   /** Called before the Reader opens. */
   onOpen?: (() => void) | undefined;
+  onCopy?: (() => void) | undefined;
 }
 
 /** A verse in a list. Pressing it opens the Reader at that verse. */
@@ -30,6 +31,7 @@ export function VerseRow({
   accessory,
   footer,
   onOpen,
+  onCopy,
   ...bodyProps
 }: VerseRowProps): ReactNode {
   const { location, displayMode } = bodyProps;
@@ -41,6 +43,11 @@ export function VerseRow({
   const openVerse = (): void => {
     onOpen?.();
     openReader(location);
+  };
+
+  const copyVerse = (): void => {
+    onCopy?.();
+    copyVerses([location], displayMode);
   };
 
   // The card holds other buttons, so its title is the button for screen readers and keyboards.
@@ -68,7 +75,7 @@ export function VerseRow({
           size={18}
           color="secondary"
           label={formatMessage('verse.copy', { title })}
-          onPress={() => copyVerses([location], displayMode)}
+          onPress={copyVerse}
         />
       </View>
       <VerseBody {...bodyProps} fontSize={fontSize} />

@@ -15,6 +15,7 @@ export interface Locale {
   /** `Al-Baqara 2:255` or `البقرة ٢:٢٥٥`. */
   formatVerseTitle: (location: VerseLocation) => string;
   getSurahName: (surahNumber: number) => string;
+  getTitle: (item: { titleAr: string; titleEn: string }) => string;
 }
 
 const PLURAL_RULES = { ar, en };
@@ -60,5 +61,6 @@ export function createLocale(language: Language): Locale {
     formatReference,
     formatVerseTitle: (location) => `${getSurahName(location.surah)} ${formatReference(location)}`,
     getSurahName,
+    getTitle: (item) => (language === 'ar' ? item.titleAr : item.titleEn),
   };
 }

@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { SURAHS } from '@mathani/content';
+import { filterSurahs } from '@mathani/content/references';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useLocale } from '@/i18n/useLocale';
@@ -12,13 +12,7 @@ import { SurahRow } from '../SurahRow';
 export function SurahPickerList({ onSelect }: { onSelect: (surah: number) => void }): ReactNode {
   const { formatMessage } = useLocale();
   const [query, setQuery] = useState('');
-  const surahs = useMemo(
-    () =>
-      SURAHS.filter(({ number, nameAr, nameEn }) =>
-        `${number} ${nameAr} ${nameEn}`.toLowerCase().includes(query.toLowerCase()),
-      ),
-    [query],
-  );
+  const surahs = useMemo(() => filterSurahs(query), [query]);
 
   const selectFirstMatch = (): void => {
     if (query.trim() !== '' && surahs[0]) onSelect(surahs[0].number);

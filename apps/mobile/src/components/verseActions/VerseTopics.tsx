@@ -12,7 +12,7 @@ interface VerseTopicsProps {
 }
 
 export function VerseTopics({ location, onSelect }: VerseTopicsProps): ReactNode {
-  const { language, formatMessage } = useLocale();
+  const { formatMessage, getTitle } = useLocale();
   const topics = listVerseTopics(formatVerseId(location));
   if (topics.length === 0) return null;
 
@@ -23,11 +23,7 @@ export function VerseTopics({ location, onSelect }: VerseTopicsProps): ReactNode
       </Text>
       <View className="flex-row flex-wrap gap-x-2">
         {topics.map((topic) => (
-          <Chip
-            key={topic.id}
-            label={language === 'ar' ? topic.titleAr : topic.titleEn}
-            onPress={() => onSelect(topic.id)}
-          />
+          <Chip key={topic.id} label={getTitle(topic)} onPress={() => onSelect(topic.id)} />
         ))}
       </View>
     </View>
