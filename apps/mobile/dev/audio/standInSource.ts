@@ -34,13 +34,16 @@ function createTimings(surah: number): SurahTimings {
   const { verseCount } = getSurah(surah);
   const { durationMs } = selectClip(surah);
   const firstIndex = getVerseIndex({ surah, verse: 1 });
-  const letterCounts = loadCountColumns().letterCount.slice(firstIndex, firstIndex + verseCount);
-  const totalLetterCount = letterCounts.reduce((total, count) => total + count);
+  const verseLetterCounts = loadCountColumns().letterCount.slice(
+    firstIndex,
+    firstIndex + verseCount,
+  );
+  const totalLetterCount = verseLetterCounts.reduce((total, count) => total + count);
   const letterMs = (durationMs - verseCount * MIN_VERSE_MS) / totalLetterCount;
 
   const starts: number[] = [];
   let positionMs = 0;
-  for (const letterCount of letterCounts) {
+  for (const letterCount of verseLetterCounts) {
     starts.push(Math.round(positionMs));
     positionMs += MIN_VERSE_MS + letterCount * letterMs;
   }

@@ -157,8 +157,12 @@ export function createPlaybackActions(
     });
   }
 
+  function isSurahOpen(surah: number): boolean {
+    return session !== null && surah === getState().surah;
+  }
+
   function playFrom(location: VerseLocation): void {
-    if (!session || location.surah !== getState().surah) return loadSurah(location, null);
+    if (!isSurahOpen(location.surah)) return loadSurah(location, null);
     seekToVerse(location.verse);
     resume();
   }
@@ -189,6 +193,7 @@ export function createPlaybackActions(
       audioPlayer.setSpeed(speed);
       setState({ speed });
     },
+    canRepeat: (surah) => (isSurahOpen(surah) ? timings : audioSource.getTimings(surah)) !== null,
     startRepeat(surah, range) {
       playFrom({ surah, verse: range.firstVerse });
       if (timings) setState({ repeat: { ...range, iteration: 1 } });

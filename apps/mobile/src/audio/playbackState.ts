@@ -40,6 +40,8 @@ export interface PlaybackActions {
   /** Moves within the current surah, and leaves a paused recitation paused. */
   seekToVerse: (verse: number) => void;
   setSpeed: (speed: number) => void;
+  /** False when `surah` has no timings, or its loaded file does not match them. */
+  canRepeat: (surah: number) => boolean;
   /** Plays `range` from its first verse, and stops after its last iteration. */
   startRepeat: (surah: number, range: RepeatRange) => void;
   /** Lets the recitation go on past the end of the range. */

@@ -11,9 +11,12 @@ import {
   type PlaybackActions,
   type PlaybackState,
 } from '@/audio/playbackState';
-import type { AudioServices } from '@/services/audio';
+import type { AudioServices, AudioSource } from '@/services/audio';
 
-export type PlaybackStoreState = PlaybackState & PlaybackActions;
+export interface PlaybackStoreState extends PlaybackState, PlaybackActions {
+  reciterName: AudioSource['reciterName'];
+}
+
 export type DownloadsStoreState = DownloadsState & DownloadActions;
 
 export interface AudioStores {
@@ -26,6 +29,7 @@ export function createAudioStores(services: AudioServices, options: PlaybackOpti
   return {
     playback: createStore<PlaybackStoreState>((setState, getState) => ({
       ...INITIAL_PLAYBACK_STATE,
+      reciterName: services.audioSource.reciterName,
       ...createPlaybackActions(services, { getState, setState }, options),
     })),
     downloads: createStore<DownloadsStoreState>((setState, getState) => ({

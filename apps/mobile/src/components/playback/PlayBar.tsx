@@ -1,0 +1,81 @@
+import { getSurah } from '@mathani/content';
+import type { VerseLocation } from '@mathani/quran';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLocale } from '@/i18n/useLocale';
+import { useStores } from '@/stores/useAppStore';
+import { IconButton } from '@/ui/IconButton';
+import { Text } from '@/ui/Text';
+import { PlaybackCaption } from './PlaybackCaption';
+import { PlaybackNotice } from './PlaybackNotice';
+import { PlayBarOptions } from './PlayBarOptions';
+import { PlayPauseButton } from './PlayPauseButton';
+import { usePlaybackSummary } from './usePlaybackSummary';
+
+interface PlayBarProps {
+  /** The Reader's current verse. */
+  location: VerseLocation;
+  /** Called by the previous and next buttons when there is no recitation for the Reader to follow. */
+  onSelectVerse: (verse: number) => void;
+}
+
+export function PlayBar({ location, onSelectVerse }: PlayBarProps): ReactNode {
+  const { surah } = location;
+  const { verseCount } = getSurah(surah);
+  const { formatMessage, getSurahName } = useLocale();
+  const { playFrom, resume, seekToVerse } = useStores().playback.getState();
+  const playback = usePlaybackSummary();
+
+  const status = playback.surah === surah ? playback.status : 'idle';
+  const isActive = status !== 'idle' && status !== 'error';
+  const verse =
+    isActive || (status === 'error' && playback.isInterrupted) ? playback.verse : location.verse;
+  const isVerseKnown = !isActive || playback.hasTimings;
+  const repeat = status === 'idle' ? null : playback.repeat;
+
+  const startPlayback = (): void => {
+    if (status !== 'idle' && verse === playback.verse) resume();
+    else playFrom({ surah, verse });
+  };
+
+  const selectVerse = (targetVerse: number): void => {
+    if (status !== 'idle') seekToVerse(targetVerse);
+    if (!isActive) onSelectVerse(targetVerse);
+  };
+
+  return (
+    <View testID="play-bar" className="border-t border-rule bg-card">
+      <View className="w-full max-w-column self-center">
+        {status !== 'idle' && <PlaybackNotice />}
+        <View className="flex-row items-center pe-2 ps-gutter pt-2">
+          <View className="flex-1">
+            <Text variant="label">
+              {isVerseKnown
+                ? formatMessage('verse.position', { verse, verseCount })
+                : getSurahName(surah)}
+            </Text>
+            <PlaybackCaption status={status} repeat={repeat} />
+          </View>
+          <IconButton
+            icon={SkipBack}
+            isDirectional
+            label={formatMessage('playback.previous')}
+            disabled={!isVerseKnown || verse === 1}
+            onPress={() => selectVerse(verse - 1)}
+          />
+          <PlayPauseButton status={status} tone="solid" onPlay={startPlayback} />
+          <IconButton
+            icon={SkipForward}
+            isDirectional
+            label={formatMessage('playback.next')}
+            disabled={!isVerseKnown || verse === verseCount}
+            onPress={() => selectVerse(verse + 1)}
+          />
+        </View>
+        <PlayBarOptions location={{ surah, verse }} repeat={repeat} />
+      </View>
+    </View>
+  );
+}
