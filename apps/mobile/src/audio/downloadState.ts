@@ -39,6 +39,7 @@ export interface DownloadActions {
   cancelQueue: () => void;
   /** Rejects, and keeps the entry, when the file cannot be deleted. */
   deleteDownload: (surah: number) => Promise<void>;
+  deleteAllDownloads: () => Promise<void>;
 }
 
 export function createAudioFile(surah: number): AudioFile {

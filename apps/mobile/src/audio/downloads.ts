@@ -90,6 +90,11 @@ export function createDownloadActions(
     setQueue(getState().queue.filter((queuedSurah) => queuedSurah !== surah));
   }
 
+  async function deleteDownload(surah: number): Promise<void> {
+    await services.audioFiles.deleteFile(getRemoteKey(surah));
+    setFile(createAudioFile(surah));
+  }
+
   return {
     loadFiles,
     downloadSurah: (surah) => enqueueSurahs([surah]),
@@ -98,9 +103,10 @@ export function createDownloadActions(
     pauseQueue: () => setQueue(getState().queue, true),
     resumeQueue: () => setQueue(getState().queue, false),
     cancelQueue: () => setQueue([]),
-    async deleteDownload(surah) {
-      await services.audioFiles.deleteFile(getRemoteKey(surah));
-      setFile(createAudioFile(surah));
+    deleteDownload,
+    async deleteAllDownloads() {
+      const downloadedFiles = getState().files.filter(({ state }) => state === 'downloaded');
+      await Promise.all(downloadedFiles.map(({ surah }) => deleteDownload(surah)));
     },
   };
 }
