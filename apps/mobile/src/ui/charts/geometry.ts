@@ -1,0 +1,21 @@
+// Every x is a distance from the start edge. `ChartCanvas` mirrors the drawing in an RTL layout.
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export const VALUE_AXIS_WIDTH = 36;
+/** The y of the highest tick. The space above it holds the label of a full-height bar. */
+export const PLOT_TOP = 22;
+/** The y of value 0. */
+export const PLOT_BOTTOM = 134;
+
+export function clampNumber(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+/** A `value` above `axisMaximum` is drawn at the top of the plot. */
+export function getValueY(value: number, axisMaximum: number): number {
+  return PLOT_BOTTOM - Math.min(value / axisMaximum, 1) * (PLOT_BOTTOM - PLOT_TOP);
+}
