@@ -14,6 +14,9 @@ const SUKUN = '\u0652';
 /** Small waws, small yas and combining hamzas, which a diacritic stripper removes. */
 const SMALL_LETTERS = /[\u0654\u06E7\u06E5\u06E6]/g;
 
+/** IndoPak texts omit it: رَاٰ for رَءَا. */
+const HAMZA_BEFORE_ALEF = /ء[\u064B\u064E](?=ا)/g;
+
 /** Nouns that the Quran sometimes ends with ت, and that people type with ة. */
 const OPEN_TA_NOUNS =
   'ابنت امرأت بقيت بينت جمالت جنت رحمت سنت شجرت غيابت فطرت قرت كلمت لعنت مرضات معصيت نعمت'.split(
@@ -63,7 +66,7 @@ export function createArabicForm(everydayWord: string, mushafWord: string): Inde
     [SpellingTier.mushaf, [removeVowels(mushafWord), removeVowels(everydayWord)]],
     [
       SpellingTier.loose,
-      [mushafWord, mushafWord.replace(SMALL_LETTERS, '')]
+      [mushafWord, mushafWord.replace(SMALL_LETTERS, ''), mushafWord.replace(HAMZA_BEFORE_ALEF, '')]
         .map(removeVowels)
         .flatMap(listDaggerVariants),
     ],

@@ -8,13 +8,19 @@ const FINAL_ALEF_MAQSURA = /[ىي]\u0670$|\u0670[ىي]$/;
 /** A dagger alef, with the waw, ya or alef that carries it in words such as الصلوٰة and التورىٰة. */
 const LONG_ALEF = /(?:و\u0670|\u0670و)(?:ا$|(?=ة))|[ىا]\u0670|\u0670ى?/g;
 
+/** IndoPak texts put dagger alefs on the opening letters يس, حم and طه, which take no alef. */
+const OPENING_LETTERS = /^([يحط])\u0670([سمه])\u0670?$/;
+
 /**
  * The index key of a word from `extractWords`: the base normalization, with a dagger alef written
  * out and with one form for a hamza on waw, on ya or on the line.
  */
 export function foldWord(word: string): string {
   if (!FOLDABLE_LETTER.test(word)) return word;
-  const spelledWord = word.replace(FINAL_ALEF_MAQSURA, 'ى').replace(LONG_ALEF, 'ا');
+  const spelledWord = word
+    .replace(OPENING_LETTERS, '$1$2')
+    .replace(FINAL_ALEF_MAQSURA, 'ى')
+    .replace(LONG_ALEF, 'ا');
   return normalizeArabicText(spelledWord).replace(/[ؤئ]/g, 'ء');
 }
 
@@ -27,21 +33,28 @@ export function listQueryKeys(word: string): string[] {
   return word.endsWith('ئ') ? foldDistinct([word, `${word.slice(0, -1)}يء`]) : [foldWord(word)];
 }
 
+/** Other ways to spell a word, each applied on its own. */
+const LOOSE_RESPELLINGS: readonly (readonly [RegExp, string])[] = [
+  [/\u0670/g, ''], // الرحمٰن
+  [/وة$/, 'اة'], // الصلوة
+  [/^اليل/, 'الليل'],
+  [/اوو/, 'او'], // داوود
+  [/او(?!و)/, 'اوو'], // داود
+  [/ئ/g, 'يء'], // شئا
+  [/[ىي]ء|ائ/g, 'ئ'], // امرىء, ملائه
+  [/[ءؤئ]/g, 'ا'], // يسئلون
+  [/ءا/g, 'ا'], // ءادم
+  [/(.)[أإ]/g, '$1ء'], // يقرأون
+  [/آ/g, 'ءا'], // سوآتهما
+];
+
 /**
  * Adds keys that may belong to another word, such as بأس for بئس, so they are tried only after
  * `listQueryKeys` finds nothing.
  */
 export function listLooseQueryKeys(word: string): string[] {
-  return foldDistinct([
-    word,
-    word.replace(/\u0670/g, ''),
-    word.replace(/وة$/, 'اة'),
-    word.replace(/^اليل/, 'الليل'),
-    word.replace(/اوو?/, (letters) => (letters === 'او' ? 'اوو' : 'او')),
-    word.replace(/ئ/g, 'يء'),
-    word.replace(/[ءؤئ]ا?/g, 'ا'),
-    word.replace(/(.)[أإ]/g, '$1ء').replace(/آ/g, 'ءا'),
-  ]);
+  const respellings = LOOSE_RESPELLINGS.map(([pattern, letters]) => word.replace(pattern, letters));
+  return foldDistinct([word, ...respellings.filter((respelling) => respelling !== word)]);
 }
 
 /** A final ة can only end a word, so such a query word is not a prefix. */

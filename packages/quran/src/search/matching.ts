@@ -57,25 +57,28 @@ function matchInLanguage(
   words: readonly string[],
   request: SearchRequest,
 ): Conjunction {
-  const isPhrase = request.mode === 'phrase' && words.length > 1;
-  const matchWithRules = (rules: WordRules): Conjunction =>
-    createConjunction(
-      isPhrase
-        ? [matchPhrase(matcher, words, rules)]
-        : words.map((word) => matchQueryWord(matcher, word, rules)),
-    );
-
   const rules = getWordRules(request);
-  const strictResult = matchWithRules(rules);
-  if (hasMatches(strictResult) || matcher.index.language !== 'ar') return strictResult;
-  if (isPhrase || rules.tier === SpellingTier.mushaf) {
-    const looseResult = matchWithRules(loosenRules(rules));
-    if (hasMatches(looseResult)) return looseResult;
+  const isPhrase = request.mode === 'phrase' && words.length > 1;
+  const matchEachWord = (wordRules: WordRules): Clause[] =>
+    Array.from(new Set(words), (word) => matchQueryWord(matcher, word, wordRules));
+
+  const result = createConjunction(
+    isPhrase ? [matchPhrase(matcher, words, rules)] : matchEachWord(rules),
+  );
+  if (hasMatches(result) || matcher.index.language !== 'ar' || words.length === 1) return result;
+
+  // Words that match as a phrase are all present, so the last two serve both modes.
+  const fallbacks = [
+    () =>
+      isPhrase || rules.tier === SpellingTier.everyday ? [] : matchEachWord(loosenRules(rules)),
+    () => [matchPhrase(matcher, words, loosenRules(rules))],
+    () => [matchIgnoringSpaces(matcher, words, getUnspacedRules(rules))],
+  ];
+  for (const listClauses of fallbacks) {
+    const fallbackResult = createConjunction(listClauses());
+    if (hasMatches(fallbackResult)) return fallbackResult;
   }
-  const unspacedResult = createConjunction([
-    matchIgnoringSpaces(matcher, words, getUnspacedRules(rules)),
-  ]);
-  return hasMatches(unspacedResult) ? unspacedResult : strictResult;
+  return result;
 }
 
 function matchWords(
@@ -111,7 +114,7 @@ export function matchText(context: SearchContext, request: SearchRequest): Conju
     );
 
   const joinedText = joinHyphenatedWords(text);
-  const results = (joinedText === text ? [text] : [text, joinedText])
+  const results = (joinedText === text ? [text] : [joinedText, text])
     .map(extractQueryWords)
     .map(matchVerse);
   if (results.some(hasMatches)) return results;

@@ -29,50 +29,56 @@ type FormOccurrences = Pick<WordForm, 'text' | 'language' | 'isInner'> & { spans
 /** Each query word costs a scan of every key, and a longer query is a verse, not a word study. */
 const MAX_WORDS_WITH_INNER_FORMS = 6;
 
-/** Accepts the verses that satisfy `otherClauses` and the surah and revelation filters. */
-function createVersePredicate(
+/** The verses in which an occurrence of `clause` would be part of the result. */
+function listEligibleVerses(
   context: SearchContext,
   clause: Clause,
   otherClauses: readonly Clause[],
-  filters: SearchFilters,
-): (verseIndex: number) => boolean {
+  filters: SearchFilters | undefined,
+): readonly number[] {
   const verseIndexes =
     otherClauses.length > 0
       ? intersectClauses(otherClauses)
       : Array.from({ length: clause.index.verseCount }, (_, verseIndex) => verseIndex);
-  const acceptedVerses = new Set(narrowVerses(context, verseIndexes, filters));
-  return (verseIndex) => acceptedVerses.has(verseIndex);
+  return narrowVerses(context, verseIndexes, filters);
 }
 
 function collectOccurrences(context: SearchContext, request: SearchRequest): FormOccurrences[] {
-  const { filters = {} } = request;
-  const occurrencesByText = new Map<string, FormOccurrences>();
-  for (const conjunction of matchText(context, request)) {
-    const filteredClauses = applyFormFilters(context, conjunction, filters).clauses;
-    conjunction.clauses.forEach((clause, clauseIndex) => {
-      const otherClauses = filteredClauses.filter((_, index) => index !== clauseIndex);
-      const acceptsVerse = createVersePredicate(context, clause, otherClauses, filters);
-      const addMatch = (match: FormMatch, isInner: boolean): void => {
-        const text = clause.getFormText(match);
-        const form = occurrencesByText.get(text) ?? {
-          text,
-          language: clause.index.language,
-          isInner,
-          spans: new Set(),
-        };
-        form.isInner &&= isInner;
-        match.spans
-          .filter((span) => acceptsVerse(getSpanVerse(span)))
-          .forEach((span) => form.spans.add(span));
-        occurrencesByText.set(text, form);
-      };
-      clause.matches.forEach((match) => addMatch(match, false));
-      if (conjunction.clauses.length <= MAX_WORDS_WITH_INNER_FORMS) {
-        findInnerMatches(context, clause).forEach((match) => addMatch(match, true));
+  const formsByText = new Map<string, FormOccurrences>();
+  // A verse that two interpretations match, such as "Ever-Living" joined and split, counts once.
+  const countedVerses = new Set<number>();
+
+  function addMatches(
+    clause: Clause,
+    matches: readonly FormMatch[],
+    isInner: boolean,
+    verses: Set<number>,
+  ): void {
+    const { language } = clause.index;
+    for (const match of matches) {
+      const text = clause.getFormText(match);
+      const form = formsByText.get(text) ?? { text, language, isInner, spans: new Set() };
+      form.isInner &&= isInner;
+      formsByText.set(text, form);
+      for (const span of match.spans) {
+        const verseIndex = getSpanVerse(span);
+        if (verses.has(verseIndex) && !countedVerses.has(verseIndex)) form.spans.add(span);
       }
-    });
+    }
   }
-  return Array.from(occurrencesByText.values());
+
+  for (const conjunction of matchText(context, request)) {
+    const filtered = applyFormFilters(context, conjunction, request.filters);
+    const listsInnerForms = conjunction.clauses.length <= MAX_WORDS_WITH_INNER_FORMS;
+    conjunction.clauses.forEach((clause, clauseIndex) => {
+      const otherClauses = filtered.clauses.filter((_, index) => index !== clauseIndex);
+      const verses = new Set(listEligibleVerses(context, clause, otherClauses, request.filters));
+      addMatches(clause, clause.matches, false, verses);
+      if (listsInnerForms) addMatches(clause, findInnerMatches(context, clause), true, verses);
+    });
+    filtered.verseIndexes.forEach((verseIndex) => countedVerses.add(verseIndex));
+  }
+  return Array.from(formsByText.values());
 }
 
 export function listWordForms(context: SearchContext, request: SearchRequest): WordFormAnalysis {

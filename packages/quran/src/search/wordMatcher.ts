@@ -1,5 +1,5 @@
 import { Clause, type FormMatch } from './clause';
-import { endsWithTaMarbuta, foldWord, listLooseQueryKeys, listQueryKeys } from './folding';
+import { endsWithTaMarbuta, foldDistinct, listLooseQueryKeys, listQueryKeys } from './folding';
 import { SpellingTier } from './indexFormat';
 import type { KeyEntry, TextIndex } from './textIndex';
 
@@ -31,13 +31,18 @@ export class WordMatcher {
     return (clauses[rulesId] ??= this.lookUpWord(word, rules));
   }
 
-  /** Every single-word form whose everyday spelling contains `word`, at any offset. */
+  /**
+   * Every single-word form whose everyday spelling contains `word`, at any offset. That includes
+   * للصلاة for الصلاة, where the article has lost its alef.
+   */
   matchInsideWords(word: string): FormMatch[] {
     const { keys } = this.index;
-    const key = foldWord(word);
-    const entries = keys
-      .findRowsContaining(key)
-      .filter((keyIndex) => !endsWithTaMarbuta(word) || keys.get(keyIndex).endsWith(key))
+    const entries = foldDistinct([word, word.replace(/^الل?(?=.)/, 'لل')])
+      .flatMap((key) =>
+        keys
+          .findRowsContaining(key)
+          .filter((keyIndex) => !endsWithTaMarbuta(word) || keys.get(keyIndex).endsWith(key)),
+      )
       .flatMap((keyIndex) => this.index.getEntries(keyIndex))
       .filter(
         ({ tier, minPrefixLength }) => tier === SpellingTier.everyday && minPrefixLength === 0,
