@@ -1,3 +1,4 @@
+export * from './opening';
 export * from './pairs';
 export * from './passageCodec';
 export * from './passages';

@@ -3,7 +3,9 @@ import { getBaseForm, getStem } from './stems';
 import { listWords } from './words';
 
 /** `missing` words are only in the source verse, and `added` words only in the other verse. */
-export type DifferenceKind = 'added' | 'missing' | 'changed' | 'moved';
+export const DIFFERENCE_KINDS = ['changed', 'moved', 'missing', 'added'] as const;
+
+export type DifferenceKind = (typeof DIFFERENCE_KINDS)[number];
 
 /** The words of one verse that differ, by token index. */
 export type WordDifferences = ReadonlyMap<number, DifferenceKind>;

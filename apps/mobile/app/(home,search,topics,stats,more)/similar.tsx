@@ -1,0 +1,1 @@
+export { SimilarScreen as default } from '@/screens/similar/SimilarScreen';
