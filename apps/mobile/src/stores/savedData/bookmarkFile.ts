@@ -11,7 +11,7 @@ export const MAX_FILE_MEGABYTES = 16;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 
 export type BookmarkFileError =
-  | { cause: 'tooLarge' | 'foreign' | 'laterVersion' | 'damaged' | 'encoding' }
+  | { cause: 'unreadable' | 'tooLarge' | 'foreign' | 'laterVersion' | 'damaged' | 'encoding' }
   | { cause: 'invalidBookmark'; bookmarkNumber: number };
 
 export type ParsedBookmarkFile = { bookmarks: Bookmark[] } | { error: BookmarkFileError };

@@ -71,6 +71,14 @@ describe('import', () => {
     expect(await bookmarks.getState().importBookmarks()).toBeNull();
   });
 
+  it('reports a file that cannot be opened', async () => {
+    const { bookmarks, services } = await loadStores();
+    services.fileTransfer.pickFile = () => Promise.reject(new Error('provider is offline'));
+    expect(await bookmarks.getState().importBookmarks()).toEqual({
+      error: { cause: 'unreadable' },
+    });
+  });
+
   it('changes nothing when one bookmark in the file is invalid', async () => {
     const stores = await loadStores();
     await importText(stores, serializeBookmarkFile([buildBookmark('1:1'), buildBookmark('1:8')]));

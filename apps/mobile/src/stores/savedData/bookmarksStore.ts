@@ -20,13 +20,13 @@ export type ImportResult = { report: MergeReport } | { error: BookmarkFileError 
 
 export interface BookmarksState {
   bookmarksByVerseId: BookmarksByVerseId;
-  /** Does nothing when `verseId` already has a bookmark. */
-  addBookmark(verseId: VerseId): void;
+  /** Returns the existing bookmark when `verseId` already has one. */
+  addBookmark(verseId: VerseId): Bookmark;
   /** Throws when `note` is longer than `MAX_NOTE_LENGTH`. */
   updateNote(verseId: VerseId, note: string): void;
   removeBookmark(verseId: VerseId): void;
   exportBookmarks(): Promise<void>;
-  /** Resolves to `null` when the picker is cancelled. Rejects when the file cannot be opened. */
+  /** Resolves to `null` when the picker is cancelled. Never rejects. */
   importBookmarks(): Promise<ImportResult | null>;
 }
 
@@ -81,10 +81,12 @@ export function createBookmarksStore(
   const store = createStore<BookmarksState>((_set, get) => ({
     bookmarksByVerseId: {},
     addBookmark(verseId) {
-      if (get().bookmarksByVerseId[verseId]) return;
+      const existing = get().bookmarksByVerseId[verseId];
+      if (existing) return existing;
       const createdAt = new Date().toISOString();
       const bookmark = { id: generateId(), verseId, note: '', createdAt, updatedAt: createdAt };
       upsertBookmarks([v.parse(bookmarkSchema, bookmark)]);
+      return bookmark;
     },
     updateNote(verseId, note) {
       const bookmark = get().bookmarksByVerseId[verseId];
@@ -103,7 +105,8 @@ export function createBookmarksStore(
       return fileTransfer.exportJsonFile(getBookmarkFileName(new Date()), text);
     },
     async importBookmarks() {
-      const pickResult = await fileTransfer.pickFile(MAX_FILE_BYTES);
+      const pickResult = await fileTransfer.pickFile(MAX_FILE_BYTES).catch(() => null);
+      if (!pickResult) return { error: { cause: 'unreadable' } };
       if (pickResult.status === 'cancelled') return null;
       if (pickResult.status === 'tooLarge') return { error: { cause: 'tooLarge' } };
       const file = parseBookmarkFile(pickResult.bytes);

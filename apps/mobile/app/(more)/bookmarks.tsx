@@ -1,0 +1,1 @@
+export { BookmarkListScreen as default } from '@/screens/bookmarks/BookmarkListScreen';
