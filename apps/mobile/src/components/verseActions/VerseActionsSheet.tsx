@@ -2,9 +2,11 @@ import type { DisplayMode } from '@mathani/quran';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Copy from 'lucide-react-native/icons/copy';
+import Play from 'lucide-react-native/icons/play';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useLocale } from '@/i18n/useLocale';
+import { useStores } from '@/stores/useAppStore';
 import { MenuRow } from '@/ui/MenuRow';
 import { Sheet } from '@/ui/Sheet';
 import { openSimilarVerses, openTopic, openVerseStats } from '../navigation';
@@ -21,11 +23,16 @@ export function VerseActionsSheet({ actions, displayMode }: VerseActionsSheetPro
   const { location, actionsSheet } = actions;
   const { formatMessage, formatVerseTitle } = useLocale();
   const { copyVerses, shareVerse } = useVerseSharing();
+  const { playback } = useStores();
   if (!location) return null;
 
-  // Safari allows a clipboard write only inside the press handler.
+  // Safari allows a clipboard write or the start of audio only inside the press handler.
   const copyVerse = (): void => {
     copyVerses([location], displayMode);
+    actionsSheet.close();
+  };
+  const playVerse = (): void => {
+    playback.getState().playFrom(location);
     actionsSheet.close();
   };
 
@@ -47,6 +54,7 @@ export function VerseActionsSheet({ actions, displayMode }: VerseActionsSheetPro
         label={formatMessage('action.stats')}
         onPress={() => actionsSheet.closeAndRun(() => openVerseStats(location))}
       />
+      <MenuRow icon={Play} label={formatMessage('action.play')} onPress={playVerse} />
       <VerseTopics
         location={location}
         onSelect={(topicId) => actionsSheet.closeAndRun(() => openTopic(topicId))}

@@ -2,6 +2,7 @@ import type { DisplayMode, VerseLocation } from '@mathani/quran';
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { VersePickerSheet } from '@/components/picker/VersePickerSheet';
+import { PlayBar } from '@/components/playback/PlayBar';
 import { useVerseActions } from '@/components/verseActions/useVerseActions';
 import { VerseActionsSheet } from '@/components/verseActions/VerseActionsSheet';
 import { useLocale } from '@/i18n/useLocale';
@@ -47,13 +48,15 @@ export function Reader({ routeLocation, initialDisplayMode }: ReaderProps): Reac
   };
   const openSurah = (surahNumber: number): void => goToLocation({ surah: surahNumber, verse: 1 });
 
+  const selectVerse = (verse: number): void => scrollerRef.current?.animateToVerse(verse);
+
   const measureViewport = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // A screen that the browser has hidden reports a height of 0.
     if (layout.height > 0) setViewportHeight(layout.height);
   };
 
   return (
-    <Screen>
+    <Screen footer={<PlayBar location={currentLocation} onSelectVerse={selectVerse} />}>
       <KeepAwake />
       <ReaderBar
         surah={surah}

@@ -2,6 +2,7 @@ import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { NowPlayingBar } from '@/components/playback/NowPlayingBar';
 import { useLocale } from '@/i18n/useLocale';
 import { usePalette } from '@/theme/palette';
 import { TabBar } from './TabBar';
@@ -24,6 +25,7 @@ export function TabNavigator(): ReactNode {
           tabBar={(props) => (
             <View>
               <Toast />
+              <NowPlayingBar />
               <TabBar {...props} />
             </View>
           )}
