@@ -7,6 +7,7 @@ export interface VerseBodyProps {
   location: VerseLocation;
   displayMode: DisplayMode;
   fontSize: number;
+  numberOfLines?: number | undefined;
   /** Token indexes in each text. */
   highlights?: { ar?: readonly number[]; en?: readonly number[] } | undefined;
   highlightKind?: HighlightKind | undefined;
@@ -16,9 +17,8 @@ export interface VerseBodyProps {
 export function VerseBody({
   location,
   displayMode,
-  fontSize,
   highlights,
-  highlightKind,
+  ...textProps
 }: VerseBodyProps): ReactNode {
   const { textAr, textEn } = getVerse(location);
   return (
@@ -27,18 +27,13 @@ export function VerseBody({
         <VerseText
           language="ar"
           text={textAr}
-          fontSize={fontSize}
+
           highlights={highlights?.ar}
-          highlightKind={highlightKind}
+          {...textProps}
         />
       )}
       {displayMode !== 'ar' && (
-        <VerseText
-          language="en"
-          text={textEn}
-          highlights={highlights?.en}
-          highlightKind={highlightKind}
-        />
+        <VerseText language="en" text={textEn} highlights={highlights?.en} {...textProps} />
       )}
     </>
   );

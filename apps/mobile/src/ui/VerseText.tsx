@@ -14,6 +14,7 @@ interface VerseTextProps {
   language: Language;
   /** The size of Arabic text. English is set at the body size. */
   fontSize?: number;
+  numberOfLines?: number | undefined;
   /** Token indexes. */
   highlights?: readonly number[] | undefined;
   highlightKind?: HighlightKind | undefined;
@@ -25,6 +26,7 @@ export function VerseText({
   text,
   language,
   fontSize = 24,
+  numberOfLines,
   highlights = [],
   highlightKind = 'tint',
   getTokenStyle,
@@ -40,6 +42,7 @@ export function VerseText({
     <Text
       testID={`verse-text-${language}`}
       language={language}
+      numberOfLines={numberOfLines}
       style={language === 'ar' && getVerseFontStyle(fontSize)}
     >
       {runs.map((run, index) =>

@@ -1,4 +1,5 @@
 import type { DisplayMode } from '@mathani/quran';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Copy from 'lucide-react-native/icons/copy';
@@ -20,7 +21,7 @@ interface VerseActionsSheetProps {
 }
 
 export function VerseActionsSheet({ actions, displayMode }: VerseActionsSheetProps): ReactNode {
-  const { location, actionsSheet } = actions;
+  const { location, actionsSheet, bookmarkSheet } = actions;
   const { formatMessage, formatVerseTitle } = useLocale();
   const { copyVerses, shareVerse } = useVerseSharing();
   const { playback } = useStores();
@@ -43,6 +44,11 @@ export function VerseActionsSheet({ actions, displayMode }: VerseActionsSheetPro
         icon={Share2}
         label={formatMessage('action.share')}
         onPress={() => actionsSheet.closeAndRun(() => shareVerse(location, displayMode))}
+      />
+      <MenuRow
+        icon={Bookmark}
+        label={formatMessage('action.bookmark')}
+        onPress={() => actionsSheet.closeAndRun(() => bookmarkSheet.openBookmark(location))}
       />
       <MenuRow
         icon={Columns2}

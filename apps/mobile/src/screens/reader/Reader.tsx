@@ -1,6 +1,7 @@
 import type { DisplayMode, VerseLocation } from '@mathani/quran';
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
+import { BookmarkSheet } from '@/components/bookmarks/BookmarkSheet';
 import { VersePickerSheet } from '@/components/picker/VersePickerSheet';
 import { PlayBar } from '@/components/playback/PlayBar';
 import { useVerseActions } from '@/components/verseActions/useVerseActions';
@@ -79,6 +80,7 @@ export function Reader({ routeLocation, initialDisplayMode }: ReaderProps): Reac
               onHeadingVisibilityChange={setIsHeadingVisible}
               onOpenSurah={openSurah}
               onOpenActions={verseActions.openActions}
+              onOpenBookmark={verseActions.bookmarkSheet.openBookmark}
             />
           )}
         </SurahSwipe>
@@ -91,6 +93,7 @@ export function Reader({ routeLocation, initialDisplayMode }: ReaderProps): Reac
         onSelect={goToLocation}
       />
       <VerseActionsSheet actions={verseActions} displayMode={displayMode} />
+      <BookmarkSheet control={verseActions.bookmarkSheet} />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import type { VerseScroller } from './verseScroller';
 
 export interface VerseCardActions {
   onOpenActions: (location: VerseLocation) => void;
+  onOpenBookmark: (location: VerseLocation) => void;
 }
 
 interface VerseCardProps extends VerseLocation, VerseCardActions {

@@ -1,13 +1,15 @@
 import { getVerseDivisions } from '@mathani/content';
 import { getSimilarPairCount } from '@mathani/content/similar';
-import type { VerseLocation } from '@mathani/quran';
+import { formatVerseId, type VerseLocation } from '@mathani/quran';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { openSimilarVerses } from '@/components/navigation';
 import { useLocale } from '@/i18n/useLocale';
+import { useAppStore } from '@/stores/useAppStore';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Rosette } from '@/ui/Rosette';
@@ -23,8 +25,11 @@ export function VerseCardHeader({
   location,
   isRecited,
   onOpenActions,
+  onOpenBookmark,
 }: VerseCardHeaderProps): ReactNode {
   const { formatMessage, formatVerseTitle } = useLocale();
+  const verseId = formatVerseId(location);
+  const isSaved = useAppStore('bookmarks', (state) => verseId in state.bookmarksByVerseId);
   const title = formatVerseTitle(location);
   const { juz, page, startsJuz, startsPage, hasSajda } = getVerseDivisions(location);
   const markers = [
@@ -43,6 +48,16 @@ export function VerseCardHeader({
         <View accessible role="img" aria-label={formatMessage('reader.reciting')} className="px-3">
           <Icon icon={AudioLines} size={18} color="accent" />
         </View>
+      )}
+      {isSaved && (
+        <IconButton
+          icon={Bookmark}
+          size={18}
+          color="accent"
+          isFilled
+          label={formatMessage('reader.bookmarked', { title })}
+          onPress={() => onOpenBookmark(location)}
+        />
       )}
       {getSimilarPairCount(location) > 0 && (
         <IconButton

@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { NowPlayingBar } from '@/components/playback/NowPlayingBar';
+import { SavedDataNotice } from '@/components/SavedDataNotice';
 import { useLocale } from '@/i18n/useLocale';
 import { usePalette } from '@/theme/palette';
 import { TabBar } from './TabBar';
@@ -25,6 +26,7 @@ export function TabNavigator(): ReactNode {
           tabBar={(props) => (
             <View>
               <Toast />
+              <SavedDataNotice />
               <NowPlayingBar />
               <TabBar {...props} />
             </View>
