@@ -1,0 +1,3 @@
+export * from './extremes';
+export * from './letterTable';
+export * from './sum';

@@ -1,0 +1,3 @@
+export function sumNumbers(numbers: readonly number[]): number {
+  return numbers.reduce((total, number) => total + number, 0);
+}
