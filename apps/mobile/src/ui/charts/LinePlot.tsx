@@ -24,7 +24,6 @@ export function LinePlot({ points, selectedPoint, width }: LinePlotProps): React
     <ChartCanvas width={width} height={PLOT_BOTTOM + MARKER_RADIUS + 1}>
       <Path d={area} fill={accent} fillOpacity={0.12} />
       <Path
-        testID="verse-line"
         d={line}
         fill="none"
         stroke={accent}
