@@ -1,0 +1,1 @@
+export { VerseStatsScreen as default } from '@/screens/stats/VerseStatsScreen';

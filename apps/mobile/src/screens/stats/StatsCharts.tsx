@@ -1,0 +1,67 @@
+import type { SurahMetric } from '@mathani/content/stats';
+import type { VerseLocation } from '@mathani/quran';
+import { useState, type ReactNode } from 'react';
+import { useLocale } from '@/i18n/useLocale';
+import { Selector } from '@/ui/Selector';
+import { SURAH_METRICS, VERSE_METRICS } from './metrics';
+import { SurahChartCard } from './SurahChartCard';
+import type { StatsLevel } from './useStatsScope';
+import { VerseChartCard } from './VerseChartCard';
+
+interface StatsChartsProps {
+  level: StatsLevel;
+  location: VerseLocation;
+  width: number;
+  onChangeLocation: (location: VerseLocation) => void;
+  onSelectSurah: (surah: number) => void;
+}
+
+/** The metric selector and the charts, starting with the chart that breaks the level down. */
+export function StatsCharts({
+  level,
+  location,
+  width,
+  onChangeLocation,
+  onSelectSurah,
+}: StatsChartsProps): ReactNode {
+  const { formatMessage } = useLocale();
+  const [selectedMetric, setSelectedMetric] = useState<SurahMetric>('wordCount');
+  const isQuran = level === 'quran';
+  const verseMetric = selectedMetric === 'verseCount' ? 'wordCount' : selectedMetric;
+  const metric = isQuran ? selectedMetric : verseMetric;
+
+  // A new key remounts the chart, which scrolls it to the surah.
+  const surahChart = (
+    <SurahChartCard
+      key={`${level}-${location.surah}`}
+      metric={metric}
+      surah={location.surah}
+      isSurahHighlighted={!isQuran}
+      width={width}
+      onSelectSurah={onSelectSurah}
+    />
+  );
+
+  return (
+    <>
+      <Selector
+        label={formatMessage('stats.metric')}
+        options={(isQuran ? SURAH_METRICS : VERSE_METRICS).map((value) => ({
+          value,
+          label: formatMessage(`stats.${value}`),
+        }))}
+        value={metric}
+        onChange={setSelectedMetric}
+      />
+      {isQuran && surahChart}
+      <VerseChartCard
+        metric={verseMetric}
+        location={location}
+        hasSurahPicker={isQuran}
+        width={width}
+        onChangeLocation={onChangeLocation}
+      />
+      {level === 'surah' && surahChart}
+    </>
+  );
+}
