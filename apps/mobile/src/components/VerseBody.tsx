@@ -7,7 +7,7 @@ export interface VerseBodyProps {
   location: VerseLocation;
   displayMode: DisplayMode;
   fontSize: number;
-  numberOfLines?: number | undefined;
+  maxTokenCount?: number | undefined;
   /** Token indexes in each text. */
   highlights?: { ar?: readonly number[]; en?: readonly number[] } | undefined;
   highlightKind?: HighlightKind | undefined;

@@ -1,3 +1,4 @@
+import { splitTokens } from '@mathani/quran';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextStyle } from 'react-native';
 import type { Language } from '@/i18n/types';
@@ -14,7 +15,8 @@ interface VerseTextProps {
   language: Language;
   /** The size of Arabic text. English is set at the body size. */
   fontSize?: number;
-  numberOfLines?: number | undefined;
+  /** Later tokens are replaced by an ellipsis. A line limit would cut a word in half. */
+  maxTokenCount?: number | undefined;
   /** Token indexes. */
   highlights?: readonly number[] | undefined;
   highlightKind?: HighlightKind | undefined;
@@ -26,7 +28,7 @@ export function VerseText({
   text,
   language,
   fontSize = 24,
-  numberOfLines,
+  maxTokenCount = Infinity,
   highlights = [],
   highlightKind = 'tint',
   getTokenStyle,
@@ -36,13 +38,16 @@ export function VerseText({
     highlightKind === 'tint' ? { color: accent, backgroundColor: tint } : { color: accent };
   const getHighlightStyle = (tokenIndex: number): TextStyle | undefined =>
     highlights.includes(tokenIndex) ? highlightStyle : undefined;
-  const runs = splitIntoRuns(text, language, getTokenStyle ?? getHighlightStyle);
+  const tokens = splitTokens(text);
+  const shownText =
+    tokens.length > maxTokenCount ? [...tokens.slice(0, maxTokenCount), '…'].join(' ') : text;
+  const runs = splitIntoRuns(shownText, language, getTokenStyle ?? getHighlightStyle);
 
   return (
     <Text
       testID={`verse-text-${language}`}
       language={language}
-      numberOfLines={numberOfLines}
+
       style={language === 'ar' && getVerseFontStyle(fontSize)}
     >
       {runs.map((run, index) =>
