@@ -45,7 +45,7 @@ function createArabicKeys(name: string): NameKeys {
   const spellings = [name, name.replace(/^ال/, '')].map((text) => text.replace(/ /g, ''));
   return {
     strict: foldDistinct([...spellings, ...spellings.map(removeHamzas)]),
-    loose: spellings.flatMap(listLooseQueryKeys).map((key) => key.replace(/(.)ء$/, '$1')),
+    loose: spellings.flatMap(listLooseQueryKeys).map((key) => key.replace(/اء$/, 'ا')),
   };
 }
 

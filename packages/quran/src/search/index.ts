@@ -7,6 +7,7 @@ export { SpellingTier, type EncodedIndex } from './indexFormat';
 export { listStems } from './particles';
 export { findVerses, RESULT_ROW_LIMIT, runSearch } from './search';
 export { createTextMatcher } from './textMatcher';
+export { createNameScorer, createTitleKeys, createTitleMatcher, type TitleKeys } from './titles';
 export type * from './types';
 export { listWordForms, type WordForm, type WordFormAnalysis } from './wordForms';
 export { extractWords } from './words';

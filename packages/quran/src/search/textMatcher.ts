@@ -5,37 +5,37 @@ import { extractQueryWords, extractWords, joinHyphenatedWords } from './words';
 
 const BRACKETED_NUMBER = /[([{﴾﴿۝]\s*\d+/g;
 
-function listTextKeys(text: string): string[] {
-  const words = [...extractWords(text), ...extractWords(joinHyphenatedWords(text))];
-  const stems = words.flatMap((word) => [word, ...listStems(word)]);
-  return foldDistinct(
-    stems.flatMap((stem) => [stem, removeHamzas(stem), stem.replace(/\u0670/g, '')]),
-  );
-}
-
 function extractNumbers(text: string): string[] {
   return convertToAsciiDigits(text).match(/\d+/g) ?? [];
 }
 
+/** Every key of `text`, each with a space on both sides, for `createKeyMatcher`. */
+export function encodeTextKeys(text: string): string {
+  const words = extractWords(`${text} ${joinHyphenatedWords(text)}`);
+  const stems = Array.from(new Set(words)).flatMap((word) => [word, ...listStems(word)]);
+  const keys = foldDistinct(
+    stems.flatMap((stem) => [stem, removeHamzas(stem), stem.replace(/\u0670/g, '')]),
+  );
+  return ` ${[...keys, ...extractNumbers(text)].join(' ')} `;
+}
+
+/** Numbers count as words, except a pasted verse number. A query with no word matches nothing. */
+export function createKeyMatcher(query: string): (textKeys: string) => boolean {
+  const numbers = extractNumbers(convertToAsciiDigits(query).replace(BRACKETED_NUMBER, ''));
+  const patternsByWord = [...extractQueryWords(query), ...numbers].map((word) =>
+    listLooseQueryKeys(word).map((key) => (endsWithTaMarbuta(word) ? ` ${key} ` : ` ${key}`)),
+  );
+  return (textKeys) =>
+    patternsByWord.length > 0 &&
+    patternsByWord.every((patterns) => patterns.some((pattern) => textKeys.includes(pattern)));
+}
+
 /**
- * Filters short texts that have no index, such as topic titles and notes, by the rules of words
- * mode. Numbers count as words, except a pasted verse number. A blank query matches every text.
+ * Filters short texts that have no index, such as notes, by the rules of words mode. A query with
+ * no word, such as a blank or an emoji, matches the texts that contain it.
  */
 export function createTextMatcher(query: string): (text: string) => boolean {
-  const words = [
-    ...extractQueryWords(query),
-    ...extractNumbers(convertToAsciiDigits(query).replace(BRACKETED_NUMBER, '')),
-  ];
-  if (words.length === 0) return (text) => text.includes(query.trim());
-
-  const predicates = words.map((word) => {
-    const queryKeys = listLooseQueryKeys(word);
-    return endsWithTaMarbuta(word)
-      ? (textKey: string) => queryKeys.includes(textKey)
-      : (textKey: string) => queryKeys.some((queryKey) => textKey.startsWith(queryKey));
-  });
-  return (text) => {
-    const textKeys = [...listTextKeys(text), ...extractNumbers(text)];
-    return predicates.every((predicate) => textKeys.some(predicate));
-  };
+  if (encodeTextKeys(query).trim() === '') return (text) => text.includes(query.trim());
+  const matchesKeys = createKeyMatcher(query);
+  return (text) => matchesKeys(encodeTextKeys(text));
 }
