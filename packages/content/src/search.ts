@@ -11,7 +11,7 @@ import {
   type WordFormAnalysis,
 } from '@mathani/quran/search';
 import { findGoToTargets, resolveReference } from './references';
-import { getVerseIndex, SURAHS } from './surahs';
+import { getSurah, getVerseIndex, SURAHS } from './surahs';
 
 function loadIndex(language: TextLanguage): EncodedIndex {
   return language === 'ar'
@@ -38,4 +38,11 @@ export function analyzeWordForms(request: SearchRequest): WordFormAnalysis {
 /** For a request that found nothing. It is a separate call so that other searches do not pay for it. */
 export function getSearchHelp(request: SearchRequest): SearchHelp {
   return findSearchHelp(context, request);
+}
+
+/** Optional. Pays the one-time costs of loading the indexes and name tables ahead of a query. */
+export function prepareSearch(): void {
+  context.getMatcher('ar');
+  context.getMatcher('en');
+  findGoToTargets(getSurah(1).nameEn);
 }

@@ -1,6 +1,12 @@
 import { getSpanLength, getSpanPosition, sliceVerseSpans } from './spans';
 import type { TextIndex } from './textIndex';
-import { addSpanVerses, createVerseSet, filterVerses, listVerses, type VerseSet } from './verseSet';
+import {
+  addSpanVerses,
+  createVerseSet,
+  intersectVerseSets,
+  listVerses,
+  type VerseSet,
+} from './verseSet';
 
 /** The occurrences of one word form or, in a phrase, of one sequence of forms. */
 export interface FormMatch {
@@ -53,12 +59,7 @@ export class Clause {
 
 /** The verses that satisfy every clause. No clause gives no verse. */
 export function intersectClauses(clauses: readonly Clause[]): readonly number[] {
-  const [rarestClause, ...otherClauses] = [...clauses].sort(
-    (first, second) => first.occurrenceCount - second.occurrenceCount,
-  );
-  if (!rarestClause?.occurrenceCount) return [];
-  return otherClauses.reduce(
-    (verseIndexes, clause) => filterVerses(verseIndexes, clause.getVerseSet()),
-    rarestClause.getVerseIndexes(),
-  );
+  if (clauses.length < 2) return clauses[0]?.getVerseIndexes() ?? [];
+  if (clauses.some(({ occurrenceCount }) => occurrenceCount === 0)) return [];
+  return listVerses(clauses.map((clause) => clause.getVerseSet()).reduce(intersectVerseSets));
 }

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { foldWord } from './folding';
-import { SpellingTier } from './indexFormat';
+import { getEntryFormId, getEntryTier, isStemEntry, SpellingTier } from './indexFormat';
 import type { TextIndex } from './textIndex';
 
 interface Correction {
@@ -43,10 +43,13 @@ function getErrorLikelihood(typedKey: string, key: string): number {
 }
 
 function createCorrection(index: TextIndex, keyIndex: number, likelihood: number): Correction[] {
-  const entries = index.getEntries(keyIndex).filter(({ tier }) => tier === SpellingTier.everyday);
-  const wholeEntries = entries.filter(({ isStem }) => !isStem);
+  const entries = index
+    .getEntries(keyIndex)
+    .filter((entry) => getEntryTier(entry) === SpellingTier.everyday);
+  const wholeEntries = entries.filter((entry) => !isStemEntry(entry));
   const forms = (wholeEntries.length > 0 ? wholeEntries : entries)
-    .map(({ formId }) => ({ formId, count: index.getFormSpans(formId).length }))
+    .map(getEntryFormId)
+    .map((formId) => ({ formId, count: index.getFormSpans(formId).length }))
     .sort((first, second) => second.count - first.count);
   const [commonestForm] = forms;
   if (!commonestForm) return [];

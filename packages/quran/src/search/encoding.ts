@@ -18,33 +18,28 @@ function encodeInteger(value: number): string {
   return digits;
 }
 
-/** Variable-length base 32, for integers from 0 to 2^31 - 1. */
-export function encodeIntegers(values: readonly number[]): string {
-  return values.map(encodeInteger).join('');
+/** Stores the differences of non-decreasing 31-bit integers in variable-length base 32. */
+export function encodeAscending(values: readonly number[]): string {
+  return values.map((value, index) => encodeInteger(value - (values[index - 1] ?? 0))).join('');
 }
 
-export function decodeIntegers(text: string): number[] {
-  const values: number[] = [];
-  let value = 0;
-  for (let index = 0; index < text.length; index++) {
+/** Returns `value * scale + offset` for each value, which saves callers a second pass. */
+export function decodeAscending(text: string, scale = 1, offset = 0): number[] {
+  const results: number[] = [];
+  let resultCount = 0;
+  let result = offset;
+  let highDigits = 0;
+  for (let index = 0, { length } = text; index < length; index++) {
     const code = text.charCodeAt(index);
     if (code >= FIRST_CONTINUED_DIGIT_CODE) {
-      value = (value + code - FIRST_CONTINUED_DIGIT_CODE) << DIGIT_BITS;
+      highDigits = (highDigits + code - FIRST_CONTINUED_DIGIT_CODE) * DIGIT_RADIX;
     } else {
-      values.push(value + code - FIRST_DIGIT_CODE);
-      value = 0;
+      result += (highDigits + code - FIRST_DIGIT_CODE) * scale;
+      results[resultCount++] = result;
+      highDigits = 0;
     }
   }
-  return values;
-}
-
-export function encodeAscending(values: readonly number[]): string {
-  return encodeIntegers(values.map((value, index) => value - (values[index - 1] ?? 0)));
-}
-
-export function decodeAscending(text: string): number[] {
-  let value = 0;
-  return decodeIntegers(text).map((difference) => (value += difference));
+  return results;
 }
 
 /** Joins rows into blocks, so that loading creates a few hundred strings instead of thousands. */
@@ -97,7 +92,7 @@ function countLess(sortedTexts: readonly string[], text: string): number {
   let high = sortedTexts.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (getElement(sortedTexts, middle) < text) low = middle + 1;
+    if ((sortedTexts[middle] ?? '') < text) low = middle + 1;
     else high = middle;
   }
   return low;

@@ -1,5 +1,5 @@
-import { encodeAscending, encodeIntegers, encodeTable } from './encoding';
-import { encodeKeyProperties, type EncodedIndex, type KeyProperties } from './indexFormat';
+import { encodeAscending, encodeTable } from './encoding';
+import { createKeyEntry, type EncodedIndex, type KeyProperties } from './indexFormat';
 import { POSITIONS_PER_VERSE } from './spans';
 import type { TextLanguage } from './types';
 
@@ -21,6 +21,7 @@ export interface IndexedToken {
 }
 
 interface FormOccurrences extends IndexedForm {
+  wordCount: number;
   positions: number[];
 }
 
@@ -29,13 +30,13 @@ function encodeKeys(forms: readonly IndexedForm[]): Pick<EncodedIndex, 'keys' | 
   forms.forEach(({ keys }, formId) => {
     for (const formKey of keys) {
       const entries = entriesByKey.get(formKey.key) ?? [];
-      entriesByKey.set(formKey.key, [...entries, formId, encodeKeyProperties(formKey)]);
+      entriesByKey.set(formKey.key, [...entries, createKeyEntry(formId, formKey)]);
     }
   });
   const rows = Array.from(entriesByKey).sort(([first], [second]) => (first < second ? -1 : 1));
   return {
     keys: encodeTable(rows.map(([key]) => key)),
-    keyEntries: encodeTable(rows.map(([, entries]) => encodeIntegers(entries))),
+    keyEntries: encodeTable(rows.map(([, entries]) => encodeAscending(entries))),
   };
 }
 
@@ -48,10 +49,10 @@ export function buildIndex(
   const positionsAfterSymbols: number[] = [];
   const positionsInsideTokens: number[] = [];
 
-  function addOccurrence(form: IndexedForm, position: number): void {
+  function addOccurrence(form: IndexedForm, position: number, wordCount: number): void {
     // One everyday word is several forms where the mushaf spells it in several ways.
     const identity = [form.text, ...form.keys.map(({ key }) => key)].join();
-    const occurrences = occurrencesByForm.get(identity) ?? { ...form, positions: [] };
+    const occurrences = occurrencesByForm.get(identity) ?? { ...form, wordCount, positions: [] };
     occurrences.positions.push(position);
     occurrencesByForm.set(identity, occurrences);
   }
@@ -60,10 +61,10 @@ export function buildIndex(
     let position = verseIndex * POSITIONS_PER_VERSE;
     for (const { words, joinedForm } of tokens) {
       if (words.length === 0) positionsAfterSymbols.push(position);
-      if (joinedForm) addOccurrence(joinedForm, position);
+      if (joinedForm) addOccurrence(joinedForm, position, words.length);
       words.forEach((word, wordIndex) => {
         if (wordIndex > 0) positionsInsideTokens.push(position);
-        addOccurrence(word, position++);
+        addOccurrence(word, position++, 1);
       });
     }
     if (position >= (verseIndex + 1) * POSITIONS_PER_VERSE) {
@@ -80,7 +81,9 @@ export function buildIndex(
     verseCount: verses.length,
     ...encodeKeys(forms),
     formTexts: encodeTable(forms.map(({ text }) => text)),
-    formPositions: encodeTable(forms.map(({ positions }) => encodeAscending(positions))),
+    formPositions: encodeTable(
+      forms.map(({ wordCount, positions }) => `${wordCount}${encodeAscending(positions)}`),
+    ),
     positionsAfterSymbols: encodeAscending(positionsAfterSymbols),
     positionsInsideTokens: encodeAscending(positionsInsideTokens),
   };

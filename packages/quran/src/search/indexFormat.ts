@@ -20,16 +20,34 @@ export interface KeyProperties {
   minPrefixLength: number;
 }
 
-export function encodeKeyProperties({ tier, isStem, minPrefixLength }: KeyProperties): number {
-  return (minPrefixLength << 3) | (tier << 1) | Number(isStem);
+/**
+ * A form id and the `KeyProperties` that lead to it, in one integer. From the lowest bit: `isStem`
+ * (1 bit), `tier` (2), `minPrefixLength` (4), form id. Entries therefore sort by form id.
+ */
+export type KeyEntry = number;
+
+export function createKeyEntry(
+  formId: number,
+  { tier, isStem, minPrefixLength }: KeyProperties,
+): KeyEntry {
+  if (minPrefixLength > 15) throw new RangeError(`minPrefixLength ${minPrefixLength} exceeds 15`);
+  return (formId << 7) | (minPrefixLength << 3) | (tier << 1) | Number(isStem);
 }
 
-export function decodeKeyProperties(bits: number): KeyProperties {
-  return {
-    tier: ((bits >> 1) & 3) as SpellingTier,
-    isStem: (bits & 1) === 1,
-    minPrefixLength: bits >> 3,
-  };
+export function getEntryFormId(entry: KeyEntry): number {
+  return entry >> 7;
+}
+
+export function getEntryMinPrefixLength(entry: KeyEntry): number {
+  return (entry >> 3) & 15;
+}
+
+export function getEntryTier(entry: KeyEntry): number {
+  return (entry >> 1) & 3;
+}
+
+export function isStemEntry(entry: KeyEntry): boolean {
+  return (entry & 1) === 1;
 }
 
 /** The bundled index of one language. Each array is the output of `encodeTable`. */
@@ -38,11 +56,11 @@ export interface EncodedIndex {
   verseCount: number;
   /** Sorted. */
   keys: string[];
-  /** For each key, pairs of a form id and encoded `KeyProperties`. */
+  /** For each key, its ascending `KeyEntry` values. */
   keyEntries: string[];
-  /** For each form id, the form as Word forms lists it. Its words are split by a space or hyphen. */
+  /** For each form id, the form as Word forms lists it. */
   formTexts: string[];
-  /** For each form id, the ascending positions at which it starts. */
+  /** For each form id, its word count as one digit, then the positions at which it starts. */
   formPositions: string[];
   /** A position once for each letterless token, such as a pause mark, just before its word. */
   positionsAfterSymbols: string;

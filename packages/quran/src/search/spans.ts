@@ -3,13 +3,9 @@
  * words in one number, `position * SPAN_RADIX + wordCount`, so spans sort in the Quran's order.
  */
 export const POSITIONS_PER_VERSE = 512;
-const SPAN_RADIX = 512;
+export const SPAN_RADIX = 512;
 const LENGTH_MASK = SPAN_RADIX - 1;
 export const SPANS_PER_VERSE = POSITIONS_PER_VERSE * SPAN_RADIX;
-
-export function createSpan(position: number, wordCount: number): number {
-  return position * SPAN_RADIX + wordCount;
-}
 
 export function getSpanPosition(span: number): number {
   return (span / SPAN_RADIX) | 0;

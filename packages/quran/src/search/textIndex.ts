@@ -1,14 +1,10 @@
-import { getElement } from '../arrays';
-import { decodeAscending, decodeIntegers, StringTable } from './encoding';
-import { decodeKeyProperties, type EncodedIndex, type KeyProperties } from './indexFormat';
-import { createSpan, POSITIONS_PER_VERSE, sliceByValue } from './spans';
+import { decodeAscending, StringTable } from './encoding';
+import type { EncodedIndex, KeyEntry } from './indexFormat';
+import { POSITIONS_PER_VERSE, sliceByValue, SPAN_RADIX } from './spans';
 import type { TextLanguage } from './types';
 
-export interface KeyEntry extends KeyProperties {
-  formId: number;
-}
-
-const FORM_WORD_SEPARATOR = /[ -]/;
+const BEFORE_LETTERS = '-';
+const AFTER_LETTERS = '\uFFFF';
 
 /** Reads one language's `EncodedIndex`. Each part is decoded when a query first needs it. */
 export class TextIndex {
@@ -31,33 +27,22 @@ export class TextIndex {
   }
 
   getEntries(keyIndex: number): KeyEntry[] {
-    const values = decodeIntegers(this.keyEntries.get(keyIndex));
-    const entries: KeyEntry[] = [];
-    for (let index = 0; index < values.length; index += 2) {
-      const { tier, isStem, minPrefixLength } = decodeKeyProperties(getElement(values, index + 1));
-      entries.push({ formId: getElement(values, index), tier, isStem, minPrefixLength });
-    }
-    return entries;
+    return decodeAscending(this.keyEntries.get(keyIndex));
   }
 
-  /** The entries of `key` and, with `isPrefix`, of every key that starts with it. */
-  findEntries(key: string, isPrefix: boolean): KeyEntry[] {
-    const endIndex = this.keys.findLowerBound(key + (isPrefix ? '\uFFFF' : '-'));
-    const entries: KeyEntry[] = [];
+  /** Visits the entries of `key` and, with `isPrefix`, of every key that starts with it. */
+  forEachEntry(key: string, isPrefix: boolean, visitEntry: (entry: KeyEntry) => void): void {
+    const endIndex = this.keys.findLowerBound(key + (isPrefix ? AFTER_LETTERS : BEFORE_LETTERS));
     for (let keyIndex = this.keys.findLowerBound(key); keyIndex < endIndex; keyIndex++) {
-      this.getEntries(keyIndex).forEach((entry) => {
-        if (key.length >= entry.minPrefixLength) entries.push(entry);
-      });
+      this.getEntries(keyIndex).forEach(visitEntry);
     }
-    return entries;
   }
 
   getFormSpans(formId: number): readonly number[] {
     let spans = this.spansByForm.get(formId);
     if (!spans) {
-      const wordCount = this.formTexts.get(formId).split(FORM_WORD_SEPARATOR).length;
-      const positions = decodeAscending(this.formPositions.get(formId));
-      spans = positions.map((position) => createSpan(position, wordCount));
+      const row = this.formPositions.get(formId);
+      spans = decodeAscending(row.slice(1), SPAN_RADIX, Number(row[0]));
       this.spansByForm.set(formId, spans);
     }
     return spans;

@@ -8,28 +8,32 @@ export function createVerseSet(verseCount: number): VerseSet {
 }
 
 export function addSpanVerses(verseSet: VerseSet, spans: readonly number[]): void {
-  for (let index = 0; index < spans.length; index++) {
-    const verseIndex = getSpanVerse(spans[index] ?? 0);
-    verseSet[verseIndex >> 5] = (verseSet[verseIndex >> 5] ?? 0) | (1 << (verseIndex & 31));
+  for (const span of spans) {
+    const verseIndex = getSpanVerse(span);
+    const blockIndex = verseIndex >> 5;
+    verseSet[blockIndex] = (verseSet[blockIndex] ?? 0) | (1 << (verseIndex & 31));
   }
 }
 
-export function hasVerse(verseSet: VerseSet, verseIndex: number): boolean {
-  return ((verseSet[verseIndex >> 5] ?? 0) & (1 << (verseIndex & 31))) !== 0;
+export function intersectVerseSets(firstSet: VerseSet, secondSet: VerseSet): VerseSet {
+  const verseSet = firstSet.slice();
+  for (let blockIndex = 0, { length } = verseSet; blockIndex < length; blockIndex++) {
+    const bits = verseSet[blockIndex];
+    if (bits) verseSet[blockIndex] = bits & (secondSet[blockIndex] ?? 0);
+  }
+  return verseSet;
 }
 
 export function listVerses(verseSet: VerseSet): number[] {
   const verseIndexes: number[] = [];
-  const blockCount = verseSet.length;
-  for (let blockIndex = 0; blockIndex < blockCount; blockIndex++) {
-    let verseIndex = blockIndex * 32;
-    for (let bits = verseSet[blockIndex] ?? 0; bits !== 0; bits >>>= 1, verseIndex++) {
-      if (bits & 1) verseIndexes.push(verseIndex);
+  let verseCount = 0;
+  for (let blockIndex = 0, { length } = verseSet; blockIndex < length; blockIndex++) {
+    let bits = verseSet[blockIndex];
+    while (bits) {
+      const lowestBit = bits & -bits;
+      verseIndexes[verseCount++] = blockIndex * 32 + 31 - Math.clz32(lowestBit);
+      bits ^= lowestBit;
     }
   }
   return verseIndexes;
-}
-
-export function filterVerses(verseIndexes: readonly number[], verseSet: VerseSet): number[] {
-  return verseIndexes.filter((verseIndex) => hasVerse(verseSet, verseIndex));
 }

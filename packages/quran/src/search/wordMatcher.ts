@@ -1,7 +1,13 @@
 import { Clause, type FormMatch } from './clause';
 import { endsWithTaMarbuta, foldDistinct, listLooseQueryKeys, listQueryKeys } from './folding';
-import { SpellingTier } from './indexFormat';
-import type { KeyEntry, TextIndex } from './textIndex';
+import {
+  getEntryFormId,
+  getEntryMinPrefixLength,
+  getEntryTier,
+  isStemEntry,
+  SpellingTier,
+} from './indexFormat';
+import type { TextIndex } from './textIndex';
 
 export interface WordRules {
   tier: SpellingTier;
@@ -45,25 +51,30 @@ export class WordMatcher {
       )
       .flatMap((keyIndex) => this.index.getEntries(keyIndex))
       .filter(
-        ({ tier, minPrefixLength }) => tier === SpellingTier.everyday && minPrefixLength === 0,
+        (entry) =>
+          getEntryTier(entry) === SpellingTier.everyday && getEntryMinPrefixLength(entry) === 0,
       );
-    return this.listFormMatches(entries);
+    return this.listFormMatches(new Set(entries.map(getEntryFormId)));
   }
 
   private lookUpWord(word: string, { tier, allowsParticles, allowsSuffix }: WordRules): Clause {
     const keys = tier === SpellingTier.loose ? listLooseQueryKeys(word) : listQueryKeys(word);
     const isPrefix = allowsSuffix && !endsWithTaMarbuta(word);
-    const entries = keys
-      .flatMap((key) => this.index.findEntries(key, isPrefix))
-      .filter((entry) => entry.tier <= tier && (allowsParticles || !entry.isStem));
-    return new Clause(this.index, [word], this.listFormMatches(entries));
+    const formIds = new Set<number>();
+    for (const key of keys) {
+      this.index.forEachEntry(key, isPrefix, (entry) => {
+        if (getEntryTier(entry) > tier || getEntryMinPrefixLength(entry) > key.length) return;
+        if (allowsParticles || !isStemEntry(entry)) formIds.add(getEntryFormId(entry));
+      });
+    }
+    return new Clause(this.index, [word], this.listFormMatches(formIds));
   }
 
-  private listFormMatches(entries: readonly KeyEntry[]): FormMatch[] {
-    const formIds = new Set(entries.map(({ formId }) => formId));
-    return Array.from(formIds, (formId) => ({
-      formIds: [formId],
-      spans: this.index.getFormSpans(formId),
-    }));
+  private listFormMatches(formIds: ReadonlySet<number>): FormMatch[] {
+    const matches: FormMatch[] = [];
+    formIds.forEach((formId) =>
+      matches.push({ formIds: [formId], spans: this.index.getFormSpans(formId) }),
+    );
+    return matches;
   }
 }
