@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, type ViewStyle } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -14,6 +14,8 @@ interface SheetProps extends Omit<SheetPanelProps, 'onDismiss'> {
 }
 
 const MODAL_STYLE: ViewStyle = { margin: 0 };
+// The default backdrop reads `element.ref`, which React 19 logs as an error in the browser.
+const BACKDROP = <View style={{ flex: 1, backgroundColor: 'black' }} />;
 
 export function Sheet({
   control,
@@ -38,6 +40,7 @@ export function Sheet({
       animationOutTiming={SHEET_EXIT_MS}
       backdropTransitionInTiming={SHEET_ENTER_MS}
       backdropTransitionOutTiming={SHEET_EXIT_MS}
+      customBackdrop={BACKDROP}
       backdropOpacity={0.4}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
