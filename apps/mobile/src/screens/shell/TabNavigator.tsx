@@ -8,6 +8,7 @@ import { useLocale } from '@/i18n/useLocale';
 import { usePalette } from '@/theme/palette';
 import { TabBar } from './TabBar';
 import { TAB_DEFINITIONS } from './tabs';
+import { TabScene } from './TabScene';
 import { Toast } from './Toast';
 
 export function TabNavigator(): ReactNode {
@@ -23,6 +24,7 @@ export function TabNavigator(): ReactNode {
       <ThemeProvider value={navigationTheme}>
         <Tabs
           screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <TabScene>{children}</TabScene>}
           tabBar={(props) => (
             <View>
               <Toast />
