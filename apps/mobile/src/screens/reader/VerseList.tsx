@@ -73,8 +73,11 @@ export function VerseList({
   const [scroller] = useState(() =>
     createVerseScroller({ initialVerse, animatedScroll, onVerseChange }),
   );
-  const { recitedVerse, isSuspended, controller } = useRecitationFollow(initialLocation, scroller);
-  const highlightedVerse = recitedVerse ?? currentVerse;
+  const { recitedVerse, isVerseUnknown, isSuspended, controller } = useRecitationFollow(
+    initialLocation,
+    scroller,
+  );
+  const highlightedVerse = isVerseUnknown ? null : (recitedVerse ?? currentVerse);
   const verseNumbers = useMemo(() => listNumbersUpTo(getSurah(surah).verseCount), [surah]);
   const edgeStyle = { minHeight: viewportHeight / 2 - CENTER_OVERLAP_PX };
 

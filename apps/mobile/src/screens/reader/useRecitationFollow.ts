@@ -12,6 +12,8 @@ import type { VerseScroller } from './verseScroller';
 
 interface RecitationFollow {
   recitedVerse: number | null;
+  /** True while this surah plays without timings, when any highlight would look like a guess. */
+  isVerseUnknown: boolean;
   isSuspended: boolean;
   controller: FollowController;
 }
@@ -25,6 +27,10 @@ export function useRecitationFollow(
   const { playback } = useStores();
   const isFocused = useIsFocused();
   const recitedVerse = useAppStore('playback', (state) => getRecitedVerse(state, surah));
+  const isVerseUnknown = useAppStore(
+    'playback',
+    (state) => state.status === 'playing' && state.surah === surah && !state.hasTimings,
+  );
   // A list that opens at another verse stays there until the user scrolls or asks to follow.
   const [isSuspended, setIsSuspended] = useState(
     getPlaybackVerse(playback.getState(), surah) !== verse,
@@ -45,5 +51,5 @@ export function useRecitationFollow(
     if (isFocused) controller.syncList();
   }, [controller, isFocused]);
 
-  return { recitedVerse, isSuspended, controller };
+  return { recitedVerse, isVerseUnknown, isSuspended, controller };
 }
