@@ -22,6 +22,9 @@ interface BookmarkCardProps extends BookmarkCardActions {
   item: BookmarkListItem;
 }
 
+/** Keeps the note on screen under a long verse. */
+const VERSE_LINE_COUNT = 3;
+
 export function BookmarkCard({ item, onEdit, onDelete }: BookmarkCardProps): ReactNode {
   const { bookmark, location } = item;
   const { formatMessage, formatVerseTitle } = useLocale();
@@ -61,6 +64,7 @@ export function BookmarkCard({ item, onEdit, onDelete }: BookmarkCardProps): Rea
         <VerseRow
           location={location}
           displayMode={displayMode}
+          numberOfLines={VERSE_LINE_COUNT}
           accessory={
             <IconButton
               icon={Trash}

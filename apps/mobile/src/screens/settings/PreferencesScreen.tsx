@@ -61,7 +61,7 @@ export function PreferencesScreen(): ReactNode {
           <NavigationRow
             href="/downloads"
             icon={Download}
-            label={formatMessage('settings.downloads')}
+            label={formatMessage('downloads.title')}
             detail={formatMessage('settings.downloadsDetail')}
           />
           <ClearHistoryRow />
