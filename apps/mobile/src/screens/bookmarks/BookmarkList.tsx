@@ -18,7 +18,7 @@ interface BookmarkListProps extends BookmarkCardActions {
   transfer: BookmarkTransfer;
 }
 
-const ESTIMATED_CARD_HEIGHT = 380;
+const ESTIMATED_CARD_HEIGHT = 240;
 
 export function BookmarkList({ items, transfer, ...cardActions }: BookmarkListProps): ReactNode {
   const { formatMessage } = useLocale();
