@@ -176,6 +176,12 @@ test.describe('the list', () => {
     await expect(page).toHaveURL(/\/bookmarks$/);
   });
 
+  test('opens the Reader on a tap that follows a short swipe', async ({ page }) => {
+    await swipeRow(page, '2:255', -60);
+    await pressButton(page, 'Open Al-Baqara 2:255');
+    await expectVerseCentered(page, '2:255');
+  });
+
   test('has no accessibility violation, with or without the note sheet', async ({ page }) => {
     await expect(getRow(page, '2:255')).toBeVisible();
     await expectNoAxeViolations(page);
