@@ -23,7 +23,7 @@ interface BookmarkCardProps extends BookmarkCardActions {
 }
 
 /** Keeps the note on screen under a long verse. */
-const VERSE_LINE_COUNT = 3;
+const MAX_TOKEN_COUNT = 16;
 
 export function BookmarkCard({ item, onEdit, onDelete }: BookmarkCardProps): ReactNode {
   const { bookmark, location } = item;
@@ -64,7 +64,7 @@ export function BookmarkCard({ item, onEdit, onDelete }: BookmarkCardProps): Rea
         <VerseRow
           location={location}
           displayMode={displayMode}
-          numberOfLines={VERSE_LINE_COUNT}
+          maxTokenCount={MAX_TOKEN_COUNT}
           accessory={
             <IconButton
               icon={Trash}
