@@ -11,7 +11,8 @@ export interface BookmarkListItem {
   verseIndex: number;
 }
 
-// Notes can total 3 million characters, so each is folded once and not on every keystroke.
+// Notes can total 3 million characters, so each note and each distinct token is folded only once.
+const foldedTokens = new Map<string, string>();
 const foldedNotes = new WeakMap<Bookmark, string>();
 
 /** In the Quran's order. */
@@ -32,8 +33,17 @@ function extractTerms(text: string): string[] {
   ];
 }
 
+function foldToken(token: string): string {
+  let foldedToken = foldedTokens.get(token);
+  if (foldedToken === undefined) {
+    foldedToken = extractTerms(token).join(' ');
+    foldedTokens.set(token, foldedToken);
+  }
+  return foldedToken;
+}
+
 function getFoldedNote(bookmark: Bookmark): string {
-  const foldedNote = foldedNotes.get(bookmark) ?? extractTerms(bookmark.note).join(' ');
+  const foldedNote = foldedNotes.get(bookmark) ?? bookmark.note.split(' ').map(foldToken).join(' ');
   foldedNotes.set(bookmark, foldedNote);
   return foldedNote;
 }
