@@ -98,6 +98,11 @@ describe('getSharedPassages', () => {
     expect(sharedTokenIndexes).toEqual([0, 1, 2, 4, 6, 7, 8]);
   });
 
+  it('marks every word of a run in which one word has moved', () => {
+    const { sharedTokenIndexes } = findMatch(getSharedPassages, '28:20', '36:20');
+    expect(sharedTokenIndexes).toEqual([0, 1, 2, 3, 4, 5, 6]);
+  });
+
   it('flags a match of only a common formula as weak', () => {
     // Five verses of this surah open with "O you who have believed".
     const passages = getSharedPassages({ surah: 49, verse: 11 }, 'thisSurah');

@@ -49,12 +49,27 @@ function createLink(termA: Term, termB: Term, earlierLinks: readonly Link[]): Li
   return link;
 }
 
-function traceAlignment(lastLink: Link | null): Alignment {
+function isInGap(index: number, runIndexes: readonly number[]): boolean {
+  return (
+    !runIndexes.includes(index) &&
+    runIndexes.some((runIndex) => runIndex < index) &&
+    runIndexes.some((runIndex) => runIndex > index)
+  );
+}
+
+function traceAlignment(lastLink: Link | null, links: readonly Link[]): Alignment {
   const wordIndexesA: number[] = [];
   const wordIndexesB: number[] = [];
   for (let link = lastLink; link; link = link.previous) {
     wordIndexesA.push(link.indexA);
     wordIndexesB.push(link.indexB);
+  }
+  // The best chain can skip a common word beside a moved one, although both runs contain it.
+  for (const { indexA, indexB } of links) {
+    if (isInGap(indexA, wordIndexesA) && isInGap(indexB, wordIndexesB)) {
+      wordIndexesA.push(indexA);
+      wordIndexesB.push(indexB);
+    }
   }
   return { score: lastLink?.score ?? 0, wordIndexesA, wordIndexesB };
 }
@@ -81,6 +96,6 @@ export function createAligner(termsB: readonly Term[]): (termsA: readonly Term[]
         if (!best || link.score > best.score) best = link;
       }
     }
-    return traceAlignment(best);
+    return traceAlignment(best, links);
   };
 }
