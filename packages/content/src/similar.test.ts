@@ -109,6 +109,13 @@ describe('getSharedPassages', () => {
     expect(passages.find(({ location }) => location.verse === 1).isWeak).toBe(true);
   });
 
+  it('does not flag a match that contains the whole of a short source as weak', () => {
+    const wholeMatches = getSharedPassages({ surah: 37, verse: 110 }, 'wholeQuran').filter(
+      ({ sharedTokenIndexes }) => sharedTokenIndexes.length === 3,
+    );
+    expect(new Set(wholeMatches.map(({ isWeak }) => isWeak))).toEqual(new Set([false]));
+  });
+
   it.each(SIMILARITY_SCOPES)('gives %s its own ten passages', (scope) => {
     expect(getSharedPassages({ surah: 2, verse: 255 }, scope)).toHaveLength(10);
   });

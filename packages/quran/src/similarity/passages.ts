@@ -3,7 +3,8 @@ import { createAligner, type Alignment } from './alignment';
 import { countSharedKeys } from './invertedIndex';
 import type { SimilarPair } from './pairs';
 import { buildSeedIndex, collectSeeds } from './seeds';
-import { buildTermLists, type Term } from './terms';
+import { isWeakRun } from './strength';
+import { buildTermLists } from './terms';
 
 /** A verse that shares a run of wording with a source verse. */
 export interface Passage {
@@ -30,22 +31,10 @@ interface Candidate {
 
 export const PASSAGES_PER_SCOPE = 10;
 const SAME_SURAH_BONUS = 2;
-const MIN_STRONG_SCORE = 13;
-/** A run of up to this many words is weak when each of its words is common. */
-const MAX_FORMULA_LENGTH = 5;
-/** A common word is in at least one verse in 60. */
-const COMMON_WORD_RARITY = Math.log(60);
 
 /** One word counts as a run only where it opens both verses. */
 function isRun({ wordIndexesA, wordIndexesB }: Alignment): boolean {
   return wordIndexesA.length > 1 || (wordIndexesA[0] === 0 && wordIndexesB[0] === 0);
-}
-
-function isWeakRun({ wordIndexes, score }: Candidate, terms: readonly Term[]): boolean {
-  const isFormula =
-    wordIndexes.length <= MAX_FORMULA_LENGTH &&
-    wordIndexes.every((index) => getElement(terms, index).stemRarity <= COMMON_WORD_RARITY);
-  return isFormula || score < MIN_STRONG_SCORE;
 }
 
 /** Keeps `ranking` sorted by descending score and no longer than `PASSAGES_PER_SCOPE`. */
@@ -90,13 +79,17 @@ export function findPassages({ texts, surahNumbers, excludedPairs }: PassageSour
     }
   });
 
-  return verses.map(({ sameSurah, otherSurahs }) =>
-    [...sameSurah, ...otherSurahs]
+  return verses.map((source) =>
+    [...source.sameSurah, ...source.otherSurahs]
       .sort((a, b) => b.score - a.score)
-      .map((candidate) => ({
-        verseIndex: candidate.verseIndex,
-        wordIndexes: candidate.wordIndexes.sort((a, b) => a - b),
-        isWeak: isWeakRun(candidate, getElement(verses, candidate.verseIndex).terms),
-      })),
+      .map(({ verseIndex, wordIndexes, score }) => {
+        const { terms } = getElement(verses, verseIndex);
+        const run = terms.filter(({ wordIndex }) => wordIndexes.includes(wordIndex));
+        return {
+          verseIndex,
+          wordIndexes: run.map(({ wordIndex }) => wordIndex),
+          isWeak: isWeakRun(run, score, source.terms.length),
+        };
+      }),
   );
 }

@@ -12,6 +12,7 @@ describe('getBaseForm', () => {
 
   it.each([
     ['فَضْلُ', 'فضل'],
+    ['فَض\u0651\u064Eلَ', 'فضل'],
     ['وَعْدُ', 'وعد'],
     ['فِى', 'في'],
   ])('keeps the root letter that begins %s', (word, expected) => {

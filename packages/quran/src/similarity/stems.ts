@@ -1,7 +1,10 @@
 import { normalizeArabicText } from '../normalization';
 
-/** A word cannot begin with a sukun, so the ف of فَضْل is a root letter. The jussive لْ is exempt. */
-const CONJUNCTION = /^[وف]\u064E(?![^ل]\u0652)/;
+/**
+ * No word begins with a sukun or a shadda, so the ف of فَضْل and of فَضَّلَ is a root letter. The
+ * jussive لْ is the exception.
+ */
+const CONJUNCTION = /^[وف]\u064E(?!.\u0651|[^ل]\u0652)/;
 
 /** The name of God, alone or after a preposition. Its ال and ه are not affixes. */
 const DIVINE_NAME = /^(?:[بت]?ا)?لله$/;
