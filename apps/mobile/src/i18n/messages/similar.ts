@@ -1,6 +1,8 @@
 import type { MessageCatalog } from '../types';
 
 export const SIMILAR_MESSAGES = {
+  'similar.expand': { en: 'Show the whole verse', ar: 'عرض الآية كاملة' },
+  'similar.collapse': { en: 'Show only the beginning', ar: 'عرض أول الآية فقط' },
   'similar.scope': { en: 'Scope', ar: 'النطاق' },
   'similar.thisSurah': { en: 'This surah', ar: 'هذه السورة' },
   'similar.otherSurahs': { en: 'Other surahs', ar: 'السور الأخرى' },

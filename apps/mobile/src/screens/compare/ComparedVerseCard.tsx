@@ -54,7 +54,7 @@ export function ComparedVerseCard({
         accessible
         role="group"
         aria-label={[textAr, ...spokenDifferences].join('. ')}
-        className={`flex-wrap px-3 ${isRtl ? 'flex-row' : 'flex-row-reverse'}`}
+        className={`flex-wrap gap-y-2 px-3 ${isRtl ? 'flex-row' : 'flex-row-reverse'}`}
       >
         {words.map((word, index) => (
           <ComparedWord key={index} {...word} fontSize={fontSize} />

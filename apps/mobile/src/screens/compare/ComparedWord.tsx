@@ -7,12 +7,12 @@ import { DIFFERENCE_MARKS } from './differenceMarks';
 import { DifferenceSymbol } from './DifferenceSymbol';
 import type { MarkedWord } from './markedWords';
 
+interface ComparedWordProps extends MarkedWord {
+  fontSize: number;
+}
+
 /** A view for each word, because Android draws nested text with one style of underline only. */
-export function ComparedWord({
-  text,
-  kind,
-  fontSize,
-}: MarkedWord & { fontSize: number }): ReactNode {
+export function ComparedWord({ text, kind, startsRun, fontSize }: ComparedWordProps): ReactNode {
   const palette = usePalette();
   return (
     <View testID={`word-${kind ?? 'same'}`}>
@@ -20,12 +20,12 @@ export function ComparedWord({
         {text}
       </Text>
       {kind && (
-        <View className="absolute inset-x-0.5 -bottom-3 items-center justify-center">
+        <View className="absolute inset-x-0 -bottom-3 h-5 items-center justify-center">
           <View
-            className="absolute h-0.5 w-full rounded-full"
+            className="absolute h-0.5 w-full"
             style={{ backgroundColor: palette[DIFFERENCE_MARKS[kind].color] }}
           />
-          <DifferenceSymbol kind={kind} />
+          {startsRun && <DifferenceSymbol kind={kind} />}
         </View>
       )}
     </View>

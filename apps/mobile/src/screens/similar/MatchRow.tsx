@@ -6,9 +6,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { VerseRow } from '@/components/VerseRow';
 import { useLocale } from '@/i18n/useLocale';
-import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
+import { RowAction } from './RowAction';
 
 interface MatchRowProps {
   source: VerseLocation;
@@ -47,16 +46,12 @@ export function MatchRow({ source, match, displayMode }: MatchRowProps): ReactNo
         </View>
       }
       footer={
-        <Touchable
+        <RowAction
+          icon={Columns2}
+          label={formatMessage('compare.title')}
           aria-label={formatMessage('compare.with', { title: formatVerseTitle(location) })}
           onPress={() => openComparison(source, location)}
-          className="-mb-3 min-h-touch flex-row items-center gap-1.5 self-start pe-4"
-        >
-          <Icon icon={Columns2} size={16} color="accent" />
-          <Text variant="label" color="accent">
-            {formatMessage('compare.title')}
-          </Text>
-        </Touchable>
+        />
       }
     />
   );

@@ -3,7 +3,6 @@ import type { VerseLocation } from '@mathani/quran';
 import { SIMILARITY_SCOPES, type SimilarityScope } from '@mathani/quran/similarity';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { VerseRow } from '@/components/VerseRow';
 import { useLocale } from '@/i18n/useLocale';
 import { useAppStore } from '@/stores/useAppStore';
 import { Selector } from '@/ui/Selector';
@@ -11,6 +10,7 @@ import { buildListItems, getItemKey, type ListItem } from './listItems';
 import { MatchRow } from './MatchRow';
 import { NoPairsNotice } from './NoPairsNotice';
 import { PassagesHeading } from './PassagesHeading';
+import { SourceVerse } from './SourceVerse';
 import { WeakMatchesToggle } from './WeakMatchesToggle';
 
 const ESTIMATED_ROW_HEIGHT = 240;
@@ -57,7 +57,7 @@ export function SimilarList({ source }: { source: VerseLocation }): ReactNode {
       recycleItems={false}
       ListHeaderComponent={
         <View className="gap-2 px-gutter pb-2">
-          <VerseRow location={source} displayMode={displayMode} isEmphasized />
+          <SourceVerse location={source} displayMode={displayMode} />
           <Selector
             label={formatMessage('similar.scope')}
             value={scope}
