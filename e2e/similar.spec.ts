@@ -161,6 +161,20 @@ test.describe('Similar verses', () => {
     await expect(page.getByRole('radio', { name: 'Other surahs' })).toBeChecked();
   });
 
+  test('keeps its scroll position on Back from Compare', async ({ page }) => {
+    await page.goto('/similar?verse=55:13');
+    await expect(getRow(page, '55:16')).toBeVisible();
+    const lastRow = getRow(page, '55:77');
+    await expect(async () => {
+      await page.getByTestId('similar-list').evaluate((list) => list.scrollBy(0, 20_000));
+      await expect(lastRow).toBeInViewport({ timeout: 500 });
+    }).toPass();
+    await pressButton(lastRow, /^Compare/);
+    await expect(getHeading(page, 'Compare')).toBeVisible();
+    await pressButton(page, 'Back');
+    await expect(lastRow).toBeInViewport();
+  });
+
   test('works by keyboard', async ({ page }) => {
     await page.goto('/similar?verse=44:3');
     await page.getByRole('radio', { name: 'Other surahs' }).press('Space');

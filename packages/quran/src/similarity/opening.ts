@@ -1,16 +1,11 @@
 import { splitTokens } from '../counts';
 import { listWords } from './words';
 
-export interface Opening {
-  text: string;
-  isTruncated: boolean;
-}
-
 const MIN_WORD_COUNT = 5;
 const DIFFERING_WORD_COUNT = 2;
 
-/** The first words of `text`, extended past any opening that it shares with `comparedText`. */
-export function getOpening(text: string, comparedText: string): Opening {
+/** How many tokens of `text` to show so that its opening can be told from that of `comparedText`. */
+export function countOpeningTokens(text: string, comparedText: string): number {
   const words = listWords(text);
   const comparedWords = listWords(comparedText);
   const firstDifference = words.findIndex(
@@ -18,8 +13,5 @@ export function getOpening(text: string, comparedText: string): Opening {
   );
   const sharedCount = firstDifference === -1 ? words.length : firstDifference;
   const firstOmittedWord = words[Math.max(MIN_WORD_COUNT, sharedCount + DIFFERING_WORD_COUNT)];
-  return {
-    text: splitTokens(text).slice(0, firstOmittedWord?.tokenIndex).join(' '),
-    isTruncated: firstOmittedWord !== undefined,
-  };
+  return firstOmittedWord?.tokenIndex ?? splitTokens(text).length;
 }

@@ -31,7 +31,7 @@ export const SIMILAR_MESSAGES = {
     ar: 'آيات أخرى تشترك مع هذه الآية في جزء من لفظها.',
   },
   'passages.onlyWeak': {
-    en: 'Other verses in this scope share only a few common words with this one.',
+    en: 'The remaining verses in this scope share only a few common words with this one.',
     ar: 'لا تشترك بقية آيات هذا النطاق مع هذه الآية إلا في كلمات قليلة شائعة.',
   },
   'passages.empty': {

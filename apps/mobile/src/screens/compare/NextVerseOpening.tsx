@@ -1,6 +1,6 @@
 import { getVerseIndex, getVerseLocation, loadArabicTexts } from '@mathani/content';
 import type { VerseLocation } from '@mathani/quran';
-import { getOpening } from '@mathani/quran/similarity';
+import { countOpeningTokens } from '@mathani/quran/similarity';
 import type { ReactNode } from 'react';
 import { openReader } from '@/components/navigation';
 import { useRowFontSize } from '@/components/useRowFontSize';
@@ -33,7 +33,7 @@ export function NextVerseOpening({ location, comparedLocation }: NextVerseOpenin
   }
 
   const next = getVerseLocation(getVerseIndex(location) + 1);
-  const { text, isTruncated } = getOpening(nextText, getNextText(comparedLocation) ?? '');
+  const tokenCount = countOpeningTokens(nextText, getNextText(comparedLocation) ?? '');
   const captionKey = next.surah === location.surah ? 'compare.after' : 'compare.afterSurah';
 
   return (
@@ -41,7 +41,7 @@ export function NextVerseOpening({ location, comparedLocation }: NextVerseOpenin
       <Text variant="caption" color="secondary">
         {formatMessage(captionKey, { title, surah: getSurahName(next.surah) })}
       </Text>
-      <VerseText language="ar" text={isTruncated ? `${text} …` : text} fontSize={fontSize} />
+      <VerseText language="ar" text={nextText} maxTokenCount={tokenCount} fontSize={fontSize} />
     </Touchable>
   );
 }

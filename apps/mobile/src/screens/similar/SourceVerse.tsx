@@ -14,7 +14,7 @@ interface SourceVerseProps {
 
 /** A longer verse starts collapsed, because on a phone it would push every result out of view. */
 const MAX_EXPANDED_WORD_COUNT = 22;
-const COLLAPSED_LINE_COUNT = 2;
+const COLLAPSED_TOKEN_COUNT = 12;
 
 export function SourceVerse({ location, displayMode }: SourceVerseProps): ReactNode {
   const { formatMessage } = useLocale();
@@ -26,7 +26,7 @@ export function SourceVerse({ location, displayMode }: SourceVerseProps): ReactN
       location={location}
       displayMode={displayMode}
       isEmphasized
-      numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+      maxTokenCount={isCollapsed ? COLLAPSED_TOKEN_COUNT : undefined}
       footer={
         isLong && (
           <RowAction
