@@ -27,7 +27,10 @@ function foldTransliteration(name: string): string {
     .replace(/(..a)h$/, '$1');
 }
 
-/** "th" is ث, which South Asia writes as s, or ط in Indonesian, which others write as t. */
+/**
+ * Two spellings have two readings each. "th" is the s of Kausar or, in Indonesian, the t of Tariq;
+ * "e" before h is the i of Fateha or the a of Rehman.
+ */
 function listRegionalKeys(strictKey: string): string[] {
   const key = strictKey
     .replace(/ow/g, 'au')
@@ -35,10 +38,14 @@ function listRegionalKeys(strictKey: string): string[] {
     .replace(/[sc]h|sy|ts/g, 's')
     .replace(/dj/g, 'j')
     .replace(/d[hz]|zh?/g, 'd')
-    .replace(/[ey]/g, 'i')
+    .replace(/y|e(?!h)/g, 'i')
     .replace(/[owv]/g, 'u');
   // A double l is kept so that Allah does not become Al-A'la.
-  return ['s', 't'].map((letter) => key.replace(/th/g, letter).replace(/([^l])\1+/g, '$1'));
+  return ['s', 't']
+    .flatMap((consonant) =>
+      ['i', 'a'].map((vowel) => key.replace(/th/g, consonant).replace(/e/g, vowel)),
+    )
+    .map((reading) => reading.replace(/([^l])\1+/g, '$1'));
 }
 
 function createArabicKeys(name: string): NameKeys {

@@ -19,7 +19,7 @@ export interface ReferenceResolver {
 
 const DIVISION_KINDS: readonly DivisionKind[] = ['juz', 'page'];
 const COMPLETE_NAME: readonly NameMatchKind[] = ['exact', 'regional'];
-const PARTIAL_NAME: readonly NameMatchKind[] = ['prefix', 'regionalPrefix', 'misspelled'];
+const MIN_PARTIAL_NAME_LENGTH = 3;
 
 /** Shorter ordinary words collide with regional spellings: "then" with At-Tin, "nor" with An-Nur. */
 const MIN_UNLABELLED_REGIONAL_LENGTH = 5;
@@ -82,7 +82,11 @@ export function createReferenceResolver(outline: QuranOutline): ReferenceResolve
     const syntax = parseReferenceText(text);
     const outcome = resolveUnnamed(syntax);
     if (outcome) return outcome;
-    const matches = getSurahFinder()(syntax.nameWords, [...COMPLETE_NAME, ...PARTIAL_NAME]);
+    const mayBePartial = syntax.nameWords.join('').length >= MIN_PARTIAL_NAME_LENGTH;
+    const matches = getSurahFinder()(
+      syntax.nameWords,
+      mayBePartial ? [...COMPLETE_NAME, 'prefix', 'misspelled'] : COMPLETE_NAME,
+    );
     const [surah, ...otherSurahs] = matches.map(({ number }) => number);
     if (surah === undefined) return { error: { code: 'surahOutOfRange', max: surahs.length } };
     if (otherSurahs.length === 0) return resolveInSurah(outline, surah, syntax);
@@ -111,7 +115,9 @@ export function createReferenceResolver(outline: QuranOutline): ReferenceResolve
       ...findSurahs(nameWords, ['prefix']),
       ...surahs.filter(({ meaningEn }) => matchesText(meaningEn)),
     ]);
-    return matches.size > 0 ? Array.from(matches) : findSurahs(nameWords, PARTIAL_NAME);
+    return matches.size > 0
+      ? Array.from(matches)
+      : findSurahs(nameWords, ['regionalPrefix', 'misspelled']);
   }
 
   function filterSurahs(query: string): Surah[] {

@@ -6,7 +6,7 @@ import { listNameWords } from './syntax';
 
 export type NameMatchKind = 'exact' | 'regional' | 'prefix' | 'regionalPrefix' | 'misspelled';
 
-const MIN_MISSPELLED_LENGTH = 5;
+const MIN_MISSPELLED_LENGTH = 6;
 
 function hasPrefix(keys: readonly string[], prefixes: readonly string[]): boolean {
   return keys.some((key) => prefixes.some((prefix) => key.startsWith(prefix)));
@@ -28,14 +28,16 @@ const PREDICATES: Record<NameMatchKind, (surah: NameKeys, typed: NameKeys) => bo
     typed.loose.some((typedKey) => surah.loose.some((key) => isMisspelling(typedKey, key))),
 };
 
+/** English titles get no loose keys: transliteration rules would read "month" as The Mount. */
 function createSurahKeys({ number, nameAr, nameEn, meaningEn }: Surah): NameKeys {
-  const names = [nameAr, nameEn, ...meaningEn.split(', '), ...(SURAH_ALIASES[number] ?? [])].map(
-    listNameWords,
-  );
-  const keys = names.map(createNameKeys);
+  const createKeys = (name: string): NameKeys => createNameKeys(listNameWords(name));
+  const aliases = SURAH_ALIASES[number] ?? [];
+  const isTitle = (alias: string): boolean => alias.startsWith('The ');
+  const nameKeys = [nameAr, nameEn, ...aliases.filter((alias) => !isTitle(alias))].map(createKeys);
+  const titleKeys = [...meaningEn.split(', '), ...aliases.filter(isTitle)].map(createKeys);
   return {
-    strict: keys.flatMap(({ strict }) => strict),
-    loose: Array.from(new Set(keys.flatMap(({ loose }) => loose))),
+    strict: [...nameKeys, ...titleKeys].flatMap(({ strict }) => strict),
+    loose: Array.from(new Set(nameKeys.flatMap(({ loose }) => loose))),
   };
 }
 
