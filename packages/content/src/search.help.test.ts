@@ -45,7 +45,7 @@ describe('suggestions', () => {
   });
 
   it('number at most three', () => {
-    expect(listSuggestions('يعلمور')).toHaveLength(3);
+    expect(listSuggestions('xight')).toHaveLength(3);
   });
 
   it('are empty when no word is near', () => {

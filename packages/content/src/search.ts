@@ -40,9 +40,9 @@ export function getSearchHelp(request: SearchRequest): SearchHelp {
   return findSearchHelp(context, request);
 }
 
-/** Optional. Pays the one-time costs of loading the indexes and name tables ahead of a query. */
+/** Optional. Loads both indexes, the surah names and the glossary ahead of the first query. */
 export function prepareSearch(): void {
-  context.getMatcher('ar');
-  context.getMatcher('en');
-  findGoToTargets(getSurah(1).nameEn);
+  const { nameAr, nameEn } = getSurah(1);
+  findGoToTargets(nameEn);
+  getSearchHelp({ query: `${nameEn} ${nameAr}`, scope: 'both', mode: 'words' });
 }

@@ -1,6 +1,6 @@
 import type { Clause } from './clause';
 import { collectHighlights } from './search';
-import { getSpanPosition, getSpanVerse } from './spans';
+import { getSpanPosition, getSpanVerse, POSITIONS_PER_VERSE } from './spans';
 import type { Highlights } from './types';
 
 export interface ClosestVerse {
@@ -10,8 +10,8 @@ export interface ClosestVerse {
 
 const CLOSEST_VERSE_COUNT = 5;
 
-/** A verse with this many fewer query words than the best verse cannot catch up on word order. */
-const MAX_COVERAGE_DEFICIT = 2;
+/** Word order is scored only in verses with at most one query word fewer than the best has. */
+const MAX_COVERAGE_DEFICIT = 1.5;
 
 /** Small enough that a word's rarity only breaks ties. */
 const RARITY_WEIGHT = 0.01;
@@ -32,19 +32,20 @@ function scoreCoverage(clauses: readonly Clause[], verseCount: number): Float64A
 /** By verse index: the most query words that stand as far apart as they do in the query. */
 function scoreWordOrder(
   clauses: readonly Clause[],
+  verseCount: number,
   isCandidate: (verseIndex: number) => boolean,
-): Map<number, number> {
-  const votesByQueryStart = new Map<number, number>();
-  const scores = new Map<number, number>();
+): Uint8Array {
+  const votesByQueryEnd = new Uint8Array(verseCount * POSITIONS_PER_VERSE);
+  const scores = new Uint8Array(verseCount);
   clauses.forEach(({ matches }, wordIndex) => {
     for (const { spans } of matches) {
       for (const span of spans) {
         const verseIndex = getSpanVerse(span);
         if (!isCandidate(verseIndex)) continue;
-        const queryStart = getSpanPosition(span) - wordIndex;
-        const votes = (votesByQueryStart.get(queryStart) ?? 0) + 1;
-        votesByQueryStart.set(queryStart, votes);
-        scores.set(verseIndex, Math.max(votes, scores.get(verseIndex) ?? 0));
+        const queryEnd = getSpanPosition(span) + clauses.length - wordIndex;
+        const votes = (votesByQueryEnd[queryEnd] ?? 0) + 1;
+        votesByQueryEnd[queryEnd] = votes;
+        scores[verseIndex] = Math.max(votes, scores[verseIndex] ?? 0);
       }
     }
   });
@@ -53,19 +54,17 @@ function scoreWordOrder(
 
 /** `clauses` holds one clause for each query word, in the query's order. Closest first. */
 export function findClosestVerses(clauses: readonly Clause[]): ClosestVerse[] {
-  const coverage = scoreCoverage(clauses, clauses[0]?.index.verseCount ?? 0);
-  const minCoverage =
-    coverage.reduce((best, score) => Math.max(best, score), 0) - MAX_COVERAGE_DEFICIT;
-  const getCoverage = (verseIndex: number): number => coverage[verseIndex] ?? 0;
-  const orderScores = scoreWordOrder(
-    clauses,
-    (verseIndex) => getCoverage(verseIndex) >= minCoverage,
-  );
-  return Array.from(orderScores, ([verseIndex, orderScore]) => ({
-    verseIndex,
-    score: getCoverage(verseIndex) + orderScore,
-  }))
-    .sort((first, second) => second.score - first.score || first.verseIndex - second.verseIndex)
+  const verseCount = clauses[0]?.index.verseCount ?? 0;
+  const coverage = scoreCoverage(clauses, verseCount);
+  const bestCoverage = coverage.reduce((best, score) => Math.max(best, score), 0);
+  const minCoverage = Math.max(1, bestCoverage - MAX_COVERAGE_DEFICIT);
+  const isCandidate = (verseIndex: number): boolean => (coverage[verseIndex] ?? 0) >= minCoverage;
+  const wordOrder = scoreWordOrder(clauses, verseCount, isCandidate);
+  const getScore = (verseIndex: number): number =>
+    (coverage[verseIndex] ?? 0) + (wordOrder[verseIndex] ?? 0);
+  return Array.from(coverage.keys())
+    .filter(isCandidate)
+    .sort((first, second) => getScore(second) - getScore(first) || first - second)
     .slice(0, CLOSEST_VERSE_COUNT)
-    .map(({ verseIndex }) => ({ verseIndex, highlights: collectHighlights(clauses, verseIndex) }));
+    .map((verseIndex) => ({ verseIndex, highlights: collectHighlights(clauses, verseIndex) }));
 }

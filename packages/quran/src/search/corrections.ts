@@ -32,7 +32,6 @@ function isAdjacentSwap(typedKey: string, key: string): boolean {
 }
 
 function getErrorLikelihood(typedKey: string, key: string): number {
-  if (Math.abs(typedKey.length - key.length) > 2) return 0;
   const editCount = distance(typedKey, key);
   if (editCount === 1) {
     return key.length > typedKey.length ? OMISSION_OR_SWAP_LIKELIHOOD : WRONG_LETTER_LIKELIHOOD;
@@ -66,15 +65,22 @@ export function findCorrections(index: TextIndex, word: string): string[] {
   if (typedKey.length < MIN_CORRECTED_LENGTH) return [];
   // One edit or swap leaves the text on one side of the middle letter intact.
   const middle = typedKey.length >> 1;
+  const head = typedKey.slice(0, middle);
+  const tail = typedKey.slice(middle + 1);
+  const hasNearLength = (key: string): boolean => Math.abs(key.length - typedKey.length) <= 2;
   const keyIndexes = new Set([
-    ...index.keys.findRowsContaining(typedKey.slice(0, middle)),
-    ...index.keys.findRowsContaining(typedKey.slice(middle + 1)),
+    ...index.keys.findRowsContaining(head, (key) => hasNearLength(key) && key.startsWith(head)),
+    ...index.keys.findRowsContaining(tail, (key) => hasNearLength(key) && key.endsWith(tail)),
   ]);
-  const corrections = Array.from(keyIndexes)
-    .flatMap((keyIndex) => {
-      const likelihood = getErrorLikelihood(typedKey, index.keys.get(keyIndex));
-      return likelihood > 0 ? createCorrection(index, keyIndex, likelihood) : [];
-    })
+  const candidates = Array.from(keyIndexes, (keyIndex) => ({
+    keyIndex,
+    likelihood: getErrorLikelihood(typedKey, index.keys.get(keyIndex)),
+  })).filter(({ likelihood }) => likelihood > 0);
+  const oneEditCandidates = candidates.filter(
+    ({ likelihood }) => likelihood > TWO_EDITS_LIKELIHOOD,
+  );
+  const corrections = (oneEditCandidates.length > 0 ? oneEditCandidates : candidates)
+    .flatMap(({ keyIndex, likelihood }) => createCorrection(index, keyIndex, likelihood))
     .sort((first, second) => second.score - first.score);
   return Array.from(new Set(corrections.map(({ text }) => text)));
 }

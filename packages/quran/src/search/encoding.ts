@@ -69,12 +69,12 @@ export class StringTable {
     return blockIndex * BLOCK_SIZE + countLess(this.getBlockRows(blockIndex), text);
   }
 
-  findRowsContaining(text: string): number[] {
+  findRowsContaining(text: string, acceptsRow: (row: string) => boolean): number[] {
     const rowIndexes: number[] = [];
     this.blocks.forEach((block, blockIndex) => {
       if (!block.includes(text)) return;
       this.getBlockRows(blockIndex).forEach((row, index) => {
-        if (row.includes(text)) rowIndexes.push(blockIndex * BLOCK_SIZE + index);
+        if (acceptsRow(row) && row.includes(text)) rowIndexes.push(blockIndex * BLOCK_SIZE + index);
       });
     });
     return rowIndexes;

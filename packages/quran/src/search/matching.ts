@@ -113,11 +113,15 @@ export function matchText(context: SearchContext, request: SearchRequest): Conju
       request,
     );
 
+  const words = extractQueryWords(text);
   const joinedText = joinHyphenatedWords(text);
-  const results = (joinedText === text ? [text] : [joinedText, text])
-    .map(extractQueryWords)
-    .map(matchVerse);
+  const results = (joinedText === text ? [words] : [extractQueryWords(joinedText), words]).map(
+    matchVerse,
+  );
   if (results.some(hasMatches)) return results;
-  const verseResults = splitPastedVerses(text).map(matchVerse);
+
+  const pastedVerses = splitPastedVerses(text);
+  if (pastedVerses[0]?.length === words.length) return results;
+  const verseResults = pastedVerses.map(matchVerse);
   return verseResults.every(hasMatches) ? verseResults : results;
 }

@@ -12,6 +12,9 @@ const ENDS_UNCONNECTED = /[اأإآدذرزوة]$/;
 /** Shorter text splits into words by accident: منال is not من آل. */
 const MIN_FREELY_SPLIT_LENGTH = 6;
 
+/** Trying every offset of a longer text is slow. */
+const MAX_FREELY_SPLIT_LENGTH = 40;
+
 function joinMatches(
   leftMatches: readonly FormMatch[],
   rightMatches: readonly FormMatch[],
@@ -63,7 +66,10 @@ export function matchIgnoringSpaces(
   rules: WordRules,
 ): Clause {
   const letters = words.join('');
-  const splitsFreely = words.length > 1 || letters.length >= MIN_FREELY_SPLIT_LENGTH;
+  const splitsFreely =
+    letters.length >= MIN_FREELY_SPLIT_LENGTH && letters.length <= MAX_FREELY_SPLIT_LENGTH;
+  let offset = 0;
+  const typedEndOffsets = new Set(words.map(({ length }) => (offset += length)));
   const matchesByEndOffset = new Map<number, readonly FormMatch[]>();
 
   for (let start = 0; start < letters.length; start++) {
@@ -76,7 +82,7 @@ export function matchIgnoringSpaces(
     };
     for (let end = start + 1; end <= Math.min(start + MAX_WORD_LENGTH, letters.length); end++) {
       const word = letters.slice(start, end);
-      if (!splitsFreely && end < letters.length && !ENDS_UNCONNECTED.test(word)) continue;
+      if (!splitsFreely && !typedEndOffsets.has(end) && !ENDS_UNCONNECTED.test(word)) continue;
       const wordMatches = matcher.matchWord(word, wordRules).matches;
       const matches = precedingMatches ? joinMatches(precedingMatches, wordMatches) : wordMatches;
       if (matches.length > 0) {

@@ -74,7 +74,8 @@ function collectOccurrences(context: SearchContext, request: SearchRequest): For
       const otherClauses = filtered.clauses.filter((_, index) => index !== clauseIndex);
       const verses = new Set(listEligibleVerses(context, clause, otherClauses, request.filters));
       addMatches(clause, clause.matches, false, verses);
-      if (listsInnerForms) addMatches(clause, findInnerMatches(context, clause), true, verses);
+      if (listsInnerForms && verses.size > 0)
+        addMatches(clause, findInnerMatches(context, clause), true, verses);
     });
     filtered.verseIndexes.forEach((verseIndex) => countedVerses.add(verseIndex));
   }

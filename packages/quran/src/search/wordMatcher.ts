@@ -45,9 +45,7 @@ export class WordMatcher {
     const { keys } = this.index;
     const entries = foldDistinct([word, word.replace(/^الل?(?=.)/, 'لل')])
       .flatMap((key) =>
-        keys
-          .findRowsContaining(key)
-          .filter((keyIndex) => !endsWithTaMarbuta(word) || keys.get(keyIndex).endsWith(key)),
+        keys.findRowsContaining(key, (row) => !endsWithTaMarbuta(word) || row.endsWith(key)),
       )
       .flatMap((keyIndex) => this.index.getEntries(keyIndex))
       .filter(
