@@ -9,6 +9,7 @@ export const SURAH_ALIASES: Readonly<Record<number, readonly string[]>> = {
   5: ['العقود', 'The Table Spread'],
   9: ['براءة', 'Baraa', 'Baraat', 'At-Toba'],
   10: ['Jonah', 'Younes'],
+  12: ['Yousef'],
   15: ['The Rocky Tract'],
   17: ['بني إسرائيل', 'Bani Israil'],
   20: ['طاها'],
