@@ -1,5 +1,5 @@
 import {
-  createSearchContext,
+  createQueryContext,
   findSearchHelp,
   listWordForms,
   runSearch,
@@ -19,7 +19,7 @@ function loadIndex(language: TextLanguage): EncodedIndex {
     : (require('../generated/search-en.json') as EncodedIndex);
 }
 
-const context = createSearchContext({
+const context = createQueryContext({
   surahs: SURAHS,
   getVerseIndex,
   loadIndex,

@@ -15,11 +15,11 @@ export interface SearchSources extends Pick<
   loadIndex: (language: TextLanguage) => EncodedIndex;
 }
 
-export interface SearchContext extends SearchSources {
+export interface QueryContext extends SearchSources {
   getMatcher: (language: TextLanguage) => WordMatcher;
 }
 
-export function createSearchContext(sources: SearchSources): SearchContext {
+export function createQueryContext(sources: SearchSources): QueryContext {
   const matchers: Partial<Record<TextLanguage, WordMatcher>> = {};
   return {
     ...sources,

@@ -1,12 +1,12 @@
 import type { Surah } from '../types';
 import { Clause, type FormMatch } from './clause';
-import type { SearchContext } from './context';
+import type { QueryContext } from './context';
 import { createConjunction, type Conjunction } from './matching';
 import { sliceByValue } from './spans';
 import type { SearchFilters } from './types';
 
 /** The forms that hold a one-word clause's word but do not match it: يعلمون for علم. */
-export function findInnerMatches(context: SearchContext, clause: Clause): FormMatch[] {
+export function findInnerMatches(context: QueryContext, clause: Clause): FormMatch[] {
   const [word, ...otherWords] = clause.words;
   if (word === undefined || word.length < 2 || otherWords.length > 0) return [];
   const matchedTexts = new Set(clause.matches.map((match) => clause.getFormText(match)));
@@ -17,7 +17,7 @@ export function findInnerMatches(context: SearchContext, clause: Clause): FormMa
 }
 
 export function applyFormFilters(
-  context: SearchContext,
+  context: QueryContext,
   conjunction: Conjunction,
   { excludedForms = [], includedForms = [] }: SearchFilters = {},
 ): Conjunction {
@@ -37,7 +37,7 @@ export function applyFormFilters(
 }
 
 export function sliceSurahVerses(
-  context: SearchContext,
+  context: QueryContext,
   verseIndexes: readonly number[],
   surah: Surah,
 ): number[] {
@@ -47,7 +47,7 @@ export function sliceSurahVerses(
 
 /** Keeps the verses of the chosen surah or place of revelation. */
 export function narrowVerses(
-  context: SearchContext,
+  context: QueryContext,
   verseIndexes: readonly number[],
   filters: SearchFilters = {},
 ): readonly number[] {

@@ -1,6 +1,6 @@
 import type { Clause } from './clause';
 import { findClosestVerses, type ClosestVerse } from './closestVerses';
-import type { SearchContext } from './context';
+import type { QueryContext } from './context';
 import { findCorrections } from './corrections';
 import { findGlossaryTerms } from './glossary';
 import { getWordRules, isInScope, matchQueryWord } from './matching';
@@ -36,7 +36,7 @@ const MAX_CANDIDATE_QUERIES = 24;
 const MAX_CORRECTED_WORDS = 4;
 const MAX_CONSIDERED_WORDS = 24;
 
-function countVerses(context: SearchContext, request: SearchRequest): number {
+function countVerses(context: QueryContext, request: SearchRequest): number {
   const outcome = findVerses(context, request);
   return 'error' in outcome ? 0 : outcome.verseIndexes.length;
 }
@@ -73,7 +73,7 @@ function listCandidateQueries(words: readonly string[], clauses: readonly Clause
 }
 
 function selectSuggestions(
-  context: SearchContext,
+  context: QueryContext,
   request: SearchRequest,
   queries: readonly string[],
 ): Suggestion[] {
@@ -89,7 +89,7 @@ function selectSuggestions(
 }
 
 /** Widens one setting at a time, or all of them if no single one is enough. */
-function findAlternatives(context: SearchContext, request: SearchRequest): SearchAlternative[] {
+function findAlternatives(context: QueryContext, request: SearchRequest): SearchAlternative[] {
   const current = {
     scope: request.scope,
     mode: request.mode,
@@ -112,7 +112,7 @@ function findAlternatives(context: SearchContext, request: SearchRequest): Searc
 }
 
 /** Ways forward from a words or phrase request that found nothing. Filters are ignored. */
-export function findSearchHelp(context: SearchContext, filteredRequest: SearchRequest): SearchHelp {
+export function findSearchHelp(context: QueryContext, filteredRequest: SearchRequest): SearchHelp {
   const request = { ...filteredRequest, filters: undefined };
   if (request.mode === 'ref' || validateQuery(request)) {
     return { suggestions: [], alternatives: [], closestVerses: [] };

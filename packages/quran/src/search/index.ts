@@ -1,5 +1,5 @@
 export type { ClosestVerse } from './closestVerses';
-export { createSearchContext, type SearchContext, type SearchSources } from './context';
+export { createQueryContext, type QueryContext, type SearchSources } from './context';
 export { foldDistinct, foldWord, removeHamzas } from './folding';
 export { findSearchHelp, type SearchAlternative, type SearchHelp, type Suggestion } from './help';
 export { buildIndex, type FormKey, type IndexedForm, type IndexedToken } from './indexBuilder';

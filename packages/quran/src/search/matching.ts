@@ -1,5 +1,5 @@
 import { Clause, intersectClauses } from './clause';
-import type { SearchContext } from './context';
+import type { QueryContext } from './context';
 import { SpellingTier } from './indexFormat';
 import { hadCitation, removeCitations, splitPastedVerses } from './pastedText';
 import { matchIgnoringSpaces, matchPhrase } from './phrase';
@@ -82,7 +82,7 @@ function matchInLanguage(
 }
 
 function matchWords(
-  context: SearchContext,
+  context: QueryContext,
   words: readonly string[],
   request: SearchRequest,
 ): Conjunction {
@@ -101,7 +101,7 @@ function matchWords(
 }
 
 /** Matches a words or phrase request, before its filters. */
-export function matchText(context: SearchContext, request: SearchRequest): Conjunction[] {
+export function matchText(context: QueryContext, request: SearchRequest): Conjunction[] {
   const text = removeCitations(request.query, context.findGoToTargets);
   // A verse copied in both languages is looked up by the text that is in scope.
   const matchVerse = (words: readonly string[]): Conjunction =>

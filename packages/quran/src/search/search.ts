@@ -1,5 +1,5 @@
 import type { Clause } from './clause';
-import type { SearchContext } from './context';
+import type { QueryContext } from './context';
 import { applyFormFilters, narrowVerses, sliceSurahVerses } from './filters';
 import { matchText } from './matching';
 import type { Highlights, SearchError, SearchOutcome, SearchRequest, TextLanguage } from './types';
@@ -39,7 +39,7 @@ export function validateQuery({ query, mode }: SearchRequest): SearchError | und
 }
 
 function findByReference(
-  context: SearchContext,
+  context: QueryContext,
   { query, filters }: SearchRequest,
 ): VerseMatches | { error: SearchError } {
   const outcome = context.resolveReference(query);
@@ -53,7 +53,7 @@ function findByReference(
   };
 }
 
-function findByText(context: SearchContext, request: SearchRequest): VerseMatches {
+function findByText(context: QueryContext, request: SearchRequest): VerseMatches {
   const results = matchText(context, request).map((result) =>
     applyFormFilters(context, result, request.filters),
   );
@@ -75,7 +75,7 @@ function findByText(context: SearchContext, request: SearchRequest): VerseMatche
 }
 
 export function findVerses(
-  context: SearchContext,
+  context: QueryContext,
   request: SearchRequest,
 ): VerseMatches | { error: SearchError } {
   const error = validateQuery(request);
@@ -83,7 +83,7 @@ export function findVerses(
   return request.mode === 'ref' ? findByReference(context, request) : findByText(context, request);
 }
 
-export function runSearch(context: SearchContext, request: SearchRequest): SearchOutcome {
+export function runSearch(context: QueryContext, request: SearchRequest): SearchOutcome {
   const outcome = findVerses(context, request);
   if ('error' in outcome) return outcome;
   const { verseIndexes, getHighlights } = outcome;

@@ -1,5 +1,5 @@
 import { intersectClauses, type Clause, type FormMatch } from './clause';
-import type { SearchContext } from './context';
+import type { QueryContext } from './context';
 import { applyFormFilters, findInnerMatches, narrowVerses } from './filters';
 import { matchText } from './matching';
 import { validateQuery } from './search';
@@ -31,7 +31,7 @@ const MAX_WORDS_WITH_INNER_FORMS = 6;
 
 /** The verses in which an occurrence of `clause` would be part of the result. */
 function listEligibleVerses(
-  context: SearchContext,
+  context: QueryContext,
   clause: Clause,
   otherClauses: readonly Clause[],
   filters: SearchFilters | undefined,
@@ -43,7 +43,7 @@ function listEligibleVerses(
   return narrowVerses(context, verseIndexes, filters);
 }
 
-function collectOccurrences(context: SearchContext, request: SearchRequest): FormOccurrences[] {
+function collectOccurrences(context: QueryContext, request: SearchRequest): FormOccurrences[] {
   const formsByText = new Map<string, FormOccurrences>();
   // A verse that two interpretations match, such as "Ever-Living" joined and split, counts once.
   const countedVerses = new Set<number>();
@@ -82,7 +82,7 @@ function collectOccurrences(context: SearchContext, request: SearchRequest): For
   return Array.from(formsByText.values());
 }
 
-export function listWordForms(context: SearchContext, request: SearchRequest): WordFormAnalysis {
+export function listWordForms(context: QueryContext, request: SearchRequest): WordFormAnalysis {
   if (request.mode === 'ref' || validateQuery(request)) return { occurrenceCount: 0, forms: [] };
   const excludedTexts = new Set(request.filters?.excludedForms);
   const includedTexts = new Set(request.filters?.includedForms);
