@@ -75,6 +75,8 @@ describe('resolveReference', () => {
     ['genesis 1', { code: 'surahOutOfRange', max: 114 }],
     ['month', { code: 'surahOutOfRange', max: 114 }],
     ['mercy', { code: 'surahOutOfRange', max: 114 }],
+    ['-1', { code: 'surahOutOfRange', max: 114 }],
+    ['2:-5', { code: 'verseOutOfRange', max: 286 }],
     ['juz 31', { code: 'juzOutOfRange', max: 30 }],
     ['page 605', { code: 'pageOutOfRange', max: 604 }],
     ['the dawn', { code: 'ambiguousSurah', surahs: [89, 113] }],

@@ -49,6 +49,8 @@ describe.each(MODES)('in %s mode', (mode) => {
     ['decomposed hamzas', 'أولئك هم المؤمنون'.normalize('NFD'), 'أولئك هم المؤمنون'],
     ['presentation forms', 'ﻻ ﺇﻟﻪ ﺇﻻ ﻫﻮ', 'لا إله إلا هو'],
     ['the basmala ligature', '﷽', 'بسم الله الرحمن الرحيم'],
+    ['the Urdu use of the ligature ﷲ', 'اﷲ الصمد', 'الله الصمد'],
+    ['a hamza and waw as one letter', 'رؤف', 'رءوف'],
     ['an honorific', 'محمد ﷺ', 'محمد'],
     ['invisible characters', '\u2067الر\u200dحي\u00adم\u2069\ufeff', 'الرحيم'],
     ['a Persian keyboard', 'ایاک نعبد و ایاک نستعین', 'إياك نعبد وإياك نستعين'],

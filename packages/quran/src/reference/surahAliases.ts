@@ -5,7 +5,7 @@
 export const SURAH_ALIASES: Readonly<Record<number, readonly string[]>> = {
   1: ['فاتحة الكتاب', 'أم الكتاب', 'أم القرآن', 'الحمد', 'Umm al-Kitab', 'Al-Hamd', 'The Opener'],
   2: ['Al-Baqra', 'The Heifer'],
-  3: ['Ali Imran', 'Imran'],
+  3: ['عمران', 'Ali Imran', 'Imran'],
   5: ['العقود', 'The Table Spread'],
   9: ['براءة', 'Baraa', 'Baraat', 'At-Toba'],
   10: ['Jonah', 'Younes'],

@@ -18,6 +18,9 @@ export type Label = keyof typeof LABEL_PATTERNS;
 
 const LABELS = Object.keys(LABEL_PATTERNS) as Label[];
 
+/** A hyphen is a minus sign only where it cannot separate two numbers. */
+const NUMBER = /(?:^-|:-)?\d+/g;
+
 const RANGE_SEPARATOR = /[-\u2010-\u2015\u2212~\u0640]|\.\.|\bto\b|[اإ]ل[ىي]/i;
 
 export interface ReferenceSyntax {
@@ -46,7 +49,7 @@ function listNameWordsBesideNumber(text: string): string[] {
 
 export function parseReferenceText(text: string): ReferenceSyntax {
   const plainText = convertToAsciiDigits(removeInvisibleCharacters(text).normalize('NFKC'));
-  const numbers = (plainText.match(/\d+/g) ?? []).map(Number);
+  const numbers = (plainText.match(NUMBER) ?? []).map((match) => Number(match.replace(':', '')));
   const precedingTexts = plainText.split(/\d+/).slice(0, numbers.length);
   return {
     nameWords: numbers.length > 0 ? listNameWordsBesideNumber(text) : listNameWords(text),

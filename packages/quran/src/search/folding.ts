@@ -1,5 +1,6 @@
 import { normalizeArabicText } from '../normalization';
 
+const DAGGER_ALEF = /\u0670/g;
 const FOLDABLE_LETTER = /[\u0670أإآؤئىة]/;
 
 /** A final alef maqsura is written in everyday spelling too, so its dagger alef adds no letter. */
@@ -35,11 +36,12 @@ export function listQueryKeys(word: string): string[] {
 
 /** Other ways to spell a word, each applied on its own. */
 const LOOSE_RESPELLINGS: readonly (readonly [RegExp, string])[] = [
-  [/\u0670/g, ''], // الرحمٰن
+  [DAGGER_ALEF, ''], // الرحمٰن
   [/وة$/, 'اة'], // الصلوة
   [/^اليل/, 'الليل'],
   [/اوو/, 'او'], // داوود
   [/او(?!و)/, 'اوو'], // داود
+  [/ؤ|ء(?=و)/, 'ءو'], // رؤف
   [/ئ/g, 'يء'], // شئا
   [/[ىي]ء|ائ/g, 'ئ'], // امرىء, ملائه
   [/[ءؤئ]/g, 'ا'], // يسئلون
@@ -55,6 +57,11 @@ const LOOSE_RESPELLINGS: readonly (readonly [RegExp, string])[] = [
 export function listLooseQueryKeys(word: string): string[] {
   const respellings = LOOSE_RESPELLINGS.map(([pattern, letters]) => word.replace(pattern, letters));
   return foldDistinct([word, ...respellings.filter((respelling) => respelling !== word)]);
+}
+
+/** The keys of `word` as typed, with or without its dagger alefs. Only these act as prefixes. */
+export function listPrefixKeys(word: string): string[] {
+  return endsWithTaMarbuta(word) ? [] : [foldWord(word), foldWord(word.replace(DAGGER_ALEF, ''))];
 }
 
 /** A final ة can only end a word, so such a query word is not a prefix. */

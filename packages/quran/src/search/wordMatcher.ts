@@ -1,5 +1,11 @@
 import { Clause, type FormMatch } from './clause';
-import { endsWithTaMarbuta, foldDistinct, listLooseQueryKeys, listQueryKeys } from './folding';
+import {
+  endsWithTaMarbuta,
+  foldDistinct,
+  listLooseQueryKeys,
+  listPrefixKeys,
+  listQueryKeys,
+} from './folding';
 import {
   getEntryFormId,
   getEntryMinPrefixLength,
@@ -57,10 +63,10 @@ export class WordMatcher {
 
   private lookUpWord(word: string, { tier, allowsParticles, allowsSuffix }: WordRules): Clause {
     const keys = tier === SpellingTier.loose ? listLooseQueryKeys(word) : listQueryKeys(word);
-    const isPrefix = allowsSuffix && !endsWithTaMarbuta(word);
+    const prefixKeys = allowsSuffix ? listPrefixKeys(word) : [];
     const formIds = new Set<number>();
     for (const key of keys) {
-      this.index.forEachEntry(key, isPrefix, (entry) => {
+      this.index.forEachEntry(key, prefixKeys.includes(key), (entry) => {
         if (getEntryTier(entry) > tier || getEntryMinPrefixLength(entry) > key.length) return;
         if (allowsParticles || !isStemEntry(entry)) formIds.add(getEntryFormId(entry));
       });

@@ -14,6 +14,9 @@ const DECORATIVE_FORMS = /[\uFC5E-\uFC63\uFDFA\uFDFB\uFE70-\uFE7F]/g;
 /** King Fahd Complex fonts draw a free-standing ligature of this range as a verse number. */
 const VERSE_NUMBER_GLYPH = /\s[\uFC00-\uFD1D](?=\s|$)/g;
 
+/** Urdu fonts draw ﷲ without its alef, so Urdu text puts one before it. */
+const ALLAH_LIGATURE = /[ا\uFE8D]?\uFDF2/g;
+
 const BASMALA_LIGATURE = /\uFDFD/g;
 const BASMALA = 'بسم الله الرحمن الرحيم';
 
@@ -65,6 +68,7 @@ function standardizeCharacters(text: string): string {
   const unnumberedText = hasMushafMarks(text) ? text.replace(VERSE_NUMBER_GLYPH, ' ') : text;
   const composedText = removeInvisibleCharacters(unnumberedText)
     .replace(DECORATIVE_FORMS, '')
+    .replace(ALLAH_LIGATURE, 'الله')
     .replace(BASMALA_LIGATURE, ` ${BASMALA} `)
     .normalize('NFKD')
     .replace(LATIN_ACCENTS, '')
