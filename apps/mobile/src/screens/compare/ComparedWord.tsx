@@ -20,7 +20,7 @@ export function ComparedWord({ text, kind, startsRun, fontSize }: ComparedWordPr
         {text}
       </Text>
       {kind && (
-        <View className="absolute inset-x-0 -bottom-3 h-5 items-center justify-center">
+        <View className="absolute inset-x-0 -bottom-3.5 h-5 items-center justify-center">
           <View
             className="absolute h-0.5 w-full"
             style={{ backgroundColor: palette[DIFFERENCE_MARKS[kind].color] }}
