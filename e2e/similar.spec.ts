@@ -163,10 +163,10 @@ test.describe('Similar verses', () => {
 
   test('keeps its scroll position on Back from Compare', async ({ page }) => {
     await page.goto('/similar?verse=55:13');
-    await expect(getRow(page, '55:16')).toBeVisible();
+    await getRow(page, '55:16').hover();
     const lastRow = getRow(page, '55:77');
     await expect(async () => {
-      await page.getByTestId('similar-list').evaluate((list) => list.scrollBy(0, 20_000));
+      await page.mouse.wheel(0, 20_000);
       await expect(lastRow).toBeInViewport({ timeout: 500 });
     }).toPass();
     await pressButton(lastRow, /^Compare/);

@@ -48,7 +48,6 @@ export function SimilarList({ source }: { source: VerseLocation }): ReactNode {
 
   return (
     <LegendList
-      testID="similar-list"
       data={items}
       extraData={displayMode}
       keyExtractor={getItemKey}
