@@ -28,6 +28,13 @@ export interface SearchState {
   saveScrollOffset: (scrollOffset: number) => void;
 }
 
+export const DEFAULT_CRITERIA: SearchCriteria = {
+  query: '',
+  scope: 'both',
+  mode: 'words',
+  wholeWords: false,
+};
+
 export function hasFormFilter({ excludedForms = [], includedForms = [] }: SearchFilters): boolean {
   return excludedForms.length > 0 || includedForms.length > 0;
 }
@@ -55,7 +62,7 @@ export function createSearchStore(): StoreApi<SearchState> {
       set({ request: { ...get().request, ...patch }, scrollOffset: 0 });
 
     return {
-      request: { query: '', scope: 'both', mode: 'words', wholeWords: false, filters: {} },
+      request: { ...DEFAULT_CRITERIA, filters: {} },
       resultLanguage: null,
       scrollOffset: 0,
       updateCriteria: (patch) => {
