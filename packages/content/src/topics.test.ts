@@ -94,6 +94,10 @@ describe('the index', () => {
     ['injustice', '3:140', 'the word only in a closing formula'],
     ['grave', '60:13', 'the word only in a comparison'],
     ['food', '66:1', 'a link only through a report outside the text'],
+    ['knowledge-of-allah', '3:119', 'the attribute only in a closing formula'],
+    ['animals', '10:24', 'livestock only in an aside'],
+    ['name-of-allah', '73:8', 'the name as remembrance'],
+    ['freedom-of-belief', '22:69', 'a link only by inference'],
   ])('leaves out of %s the verse %s, which has %s', (topicId, verseId) => {
     expect(findTopic(topicId).verseIds).not.toContain(verseId);
   });

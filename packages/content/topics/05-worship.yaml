@@ -144,8 +144,7 @@ topics:
     english: Invoking the name of Allah (Basmalah)
     arabic: البسملة والتسمية
     verses: |
-      1:1, 5:4, 6:118-119, 6:121, 6:138, 11:41, 22:28, 22:34, 22:36, 27:30, 55:78, 73:8, 76:25,
-      87:15, 96:1
+      1:1, 5:4, 6:118-119, 6:121, 6:138, 11:41, 22:28, 22:34, 22:36, 27:30, 96:1
 
   glorification:
     english: Glorifying Allah (Tasbih)
