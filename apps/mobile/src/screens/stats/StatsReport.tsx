@@ -1,5 +1,5 @@
 import type { VerseLocation } from '@mathani/quran';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { VerseRow } from '@/components/VerseRow';
 import { useLocale } from '@/i18n/useLocale';
@@ -26,6 +26,8 @@ export function StatsReport({ initialLevel, initialLocation }: StatsReportProps)
   // One location serves the surah level, the verse level and the line chart's selection.
   const [location, setLocation] = useState(initialLocation);
   const scope = useStatsScope(level, location);
+  // The table is the largest section and starts below the fold, so it renders after the first paint.
+  const tableScope = useDeferredValue(scope);
 
   const openSurahStats = useCallback((surah: number): void => {
     setLevel('surah');
@@ -57,7 +59,7 @@ export function StatsReport({ initialLevel, initialLocation }: StatsReportProps)
       ) : (
         <ExtremeVerses scope={scope} />
       )}
-      <LetterTable scope={scope} />
+      <LetterTable scope={tableScope} />
     </>
   );
 

@@ -1,5 +1,5 @@
 import { getElement, SURAH_COUNT } from '@mathani/quran';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale';
 import { Text } from '../Text';
@@ -65,7 +65,9 @@ function NonEmptyBarChart({
   const scrollByPages = (pageCount: number): void =>
     scrollToIndex(startIndex + pageCount * pageSize);
 
-  const firstMountedIndex = Math.max(0, startIndex - OVERSCAN_COUNT);
+  // The first paint needs only the visible columns.
+  const overscanCount = useDeferredValue(OVERSCAN_COUNT, 0);
+  const firstMountedIndex = Math.max(0, startIndex - overscanCount);
   const visibleBars = bars.slice(startIndex, endIndex);
   const axis = createValueAxis(visibleBars.map(({ value }) => value));
   const firstSurah = getElement(visibleBars, 0).surah;
@@ -91,7 +93,7 @@ function NonEmptyBarChart({
           {...scrollViewProps}
         >
           <View style={{ width: firstMountedIndex * columnWidth }} />
-          {bars.slice(firstMountedIndex, endIndex + OVERSCAN_COUNT).map((bar) => (
+          {bars.slice(firstMountedIndex, endIndex + overscanCount).map((bar) => (
             <BarColumn
               key={bar.surah}
               {...bar}
