@@ -13,8 +13,7 @@ const getTotals = (page) => page.getByTestId(/^total-/);
 const getBar = (page, surah) => getButton(page, new RegExp(`^(Surah|السورة) ${surah}[,،]`));
 const getOverview = (page) => page.getByTestId('surah-bar-chart').getByRole('slider');
 const getLineChart = (page) => page.getByTestId('verse-line-chart').getByRole('slider');
-const getTicks = (page, chartId, axisId) =>
-  page.getByTestId(chartId).getByTestId(axisId).locator('> *');
+const getTicks = (page, chartId, tickId) => page.getByTestId(chartId).getByTestId(tickId);
 
 async function getPointAt(locator, widthFraction) {
   await locator.scrollIntoViewIfNeeded();
@@ -91,7 +90,7 @@ test('the Verses metric applies to the bar chart alone', async ({ page }) => {
 test('a bar ends at the height that the axis gives its value', async ({ page }) => {
   await page.goto('/stats');
   await selectOption(page, 'Metric', 'Verses');
-  const ticks = getTicks(page, 'surah-bar-chart', 'value-axis');
+  const ticks = getTicks(page, 'surah-bar-chart', 'value-tick');
   await expect(ticks).toHaveText(['0', '100', '200', '300']);
   const tickBox = await ticks.nth(2).boundingBox();
   // Surah 3 has 200 verses.
@@ -199,7 +198,7 @@ test.describe('on a 320 px screen', () => {
     await getBar(page, 108).tap();
     await expect(getTotals(page)).toHaveText(['3Verses', '10Words', '42Letters', '18Dots']);
     await expect(getButton(page, /^Change surah/)).toBeInViewport();
-    await expect(getTicks(page, 'verse-line-chart', 'verse-axis')).toHaveText(['1', '2', '3']);
+    await expect(getTicks(page, 'verse-line-chart', 'verse-tick')).toHaveText(['1', '2', '3']);
   });
 
   for (const level of ['Verse', 'Surah', 'Whole Quran']) {
@@ -216,8 +215,8 @@ test.describe('in Arabic and the dark theme', () => {
 
   test('the axes use Arabic digits', async ({ page }) => {
     await page.goto('/stats');
-    await expect(getTicks(page, 'surah-bar-chart', 'value-axis').last()).toHaveText('٨٬٠٠٠');
-    await expect(getTicks(page, 'verse-line-chart', 'verse-axis')).toHaveText([...'١٢٣٤٥٦٧']);
+    await expect(getTicks(page, 'surah-bar-chart', 'value-tick').last()).toHaveText('٨٬٠٠٠');
+    await expect(getTicks(page, 'verse-line-chart', 'verse-tick')).toHaveText([...'١٢٣٤٥٦٧']);
   });
 
   test('the bar chart runs from right to left', async ({ page }) => {
@@ -234,7 +233,7 @@ test.describe('in Arabic and the dark theme', () => {
     await tapAt(getLineChart(page), 0.02);
     await expect(getLineChart(page)).toHaveAttribute('aria-valuetext', 'الآية ٧، ٩ كلمات');
     const marker = await getPointAt(page.getByTestId('verse-marker'), 0.5);
-    const tick = await getPointAt(getTicks(page, 'verse-line-chart', 'verse-axis').last(), 0.5);
+    const tick = await getPointAt(getTicks(page, 'verse-line-chart', 'verse-tick').last(), 0.5);
     expect(marker.x).toBeCloseTo(tick.x, 0);
   });
 

@@ -90,6 +90,8 @@ export const STATS_MESSAGES = {
 
   // Arabic has no one-letter abbreviation for a thousand, and its zeros are narrow.
   'chart.thousands': { en: '{thousands}k', ar: '{value}' },
+  'chart.surahAxis': { en: 'Surah', ar: 'سورة' },
+  'chart.verseAxis': { en: 'Verse', ar: 'آية' },
   'chart.bar': {
     en: 'Surah {surah}, {name}: {valueText}',
     ar: 'السورة {surah}، {name}: {valueText}',

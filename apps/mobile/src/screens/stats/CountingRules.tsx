@@ -33,9 +33,9 @@ export function CountingRules(): ReactNode {
           ))}
           <View className="gap-1 rounded-card bg-well px-4 py-2">
             {[1, 2, 3].map((count) => (
-              <View key={count} className="flex-row flex-wrap items-center justify-between gap-x-4">
+              <View key={count} className="flex-row items-center justify-between gap-3">
                 <Text variant="label">{formatMessage('count.dots', { count })}</Text>
-                <Text language="ar">
+                <Text language="ar" className="shrink">
                   {TABLE_LETTERS.filter((letter) => getDotCount(letter) === count).join('  ')}
                 </Text>
               </View>

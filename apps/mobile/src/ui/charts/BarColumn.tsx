@@ -7,7 +7,7 @@ import { Touchable } from '../Touchable';
 import { getBarHeight, type Bar } from './barGeometry';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartLabel } from './ChartLabel';
-import { PLOT_BOTTOM } from './geometry';
+import { CATEGORY_GAP, PLOT_BOTTOM } from './geometry';
 
 interface BarColumnProps extends Bar {
   /** `value` with its unit. */
@@ -55,8 +55,8 @@ export const BarColumn = memo(function BarColumn({
         </ChartCanvas>
       </View>
       <View
-        className={`mt-1 rounded-full ${isHighlighted ? 'bg-accent' : 'bg-card'}`}
-        style={{ minWidth: BAR_WIDTH }}
+        className={`rounded-full ${isHighlighted ? 'bg-accent' : 'bg-card'}`}
+        style={{ minWidth: BAR_WIDTH, marginTop: CATEGORY_GAP }}
       >
         <ChartLabel color={isHighlighted ? 'inverse' : 'secondary'}>
           {formatNumber(surah)}

@@ -5,11 +5,13 @@ import { useLocale } from '@/i18n/useLocale';
 import { usePalette } from '@/theme/palette';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartLabel } from './ChartLabel';
-import { getValueY, PLOT_BOTTOM, VALUE_AXIS_WIDTH } from './geometry';
+import { CATEGORY_GAP, getValueY, PLOT_BOTTOM, VALUE_AXIS_WIDTH } from './geometry';
 import type { ValueAxis } from './ticks';
 
 interface ChartFrameProps {
   axis: ValueAxis;
+  /** Names the numbers along the horizontal axis. */
+  categoryLabel: string;
   plotWidth: number;
   children: ReactNode;
 }
@@ -17,7 +19,12 @@ interface ChartFrameProps {
 const TICK_BOX_HEIGHT = 28;
 
 /** The value axis, and its grid lines behind `children`. */
-export function ChartFrame({ axis, plotWidth, children }: ChartFrameProps): ReactNode {
+export function ChartFrame({
+  axis,
+  categoryLabel,
+  plotWidth,
+  children,
+}: ChartFrameProps): ReactNode {
   const { formatMessage, formatNumber } = useLocale();
   const { rule } = usePalette();
   const gridPath = axis.ticks.map((tick) => `M0 ${getValueY(tick, axis.maximum)}h${plotWidth}`);
@@ -29,10 +36,11 @@ export function ChartFrame({ axis, plotWidth, children }: ChartFrameProps): Reac
 
   return (
     <View className="flex-row">
-      <View aria-hidden testID="value-axis" style={{ width: VALUE_AXIS_WIDTH }}>
+      <View aria-hidden style={{ width: VALUE_AXIS_WIDTH }}>
         {axis.ticks.map((tick) => (
           <View
             key={tick}
+            testID="value-tick"
             className="absolute -start-3 end-1.5 justify-center"
             style={{
               top: getValueY(tick, axis.maximum) - TICK_BOX_HEIGHT / 2,
@@ -42,6 +50,9 @@ export function ChartFrame({ axis, plotWidth, children }: ChartFrameProps): Reac
             <ChartLabel align="end">{formatTick(tick)}</ChartLabel>
           </View>
         ))}
+        <View className="absolute -start-3 end-1.5" style={{ top: PLOT_BOTTOM + CATEGORY_GAP }}>
+          <ChartLabel align="end">{categoryLabel}</ChartLabel>
+        </View>
       </View>
       <View style={{ width: plotWidth }}>
         <View className="absolute">

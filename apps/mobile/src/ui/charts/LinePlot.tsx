@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { usePalette } from '@/theme/palette';
 import { ChartCanvas } from './ChartCanvas';
-import { PLOT_BOTTOM, PLOT_TOP, type Point } from './geometry';
+import { CATEGORY_GAP, PLOT_BOTTOM, PLOT_TOP, type Point } from './geometry';
 import { buildLinePaths } from './lineGeometry';
 
 interface LinePlotProps {
@@ -21,7 +21,7 @@ export function LinePlot({ points, selectedPoint, width }: LinePlotProps): React
   const isSparse = width / points.length >= MIN_SPARSE_SPACING;
 
   return (
-    <ChartCanvas width={width} height={PLOT_BOTTOM + MARKER_RADIUS + 1}>
+    <ChartCanvas width={width} height={PLOT_BOTTOM + CATEGORY_GAP}>
       <Path d={area} fill={accent} fillOpacity={0.12} />
       <Path
         d={line}

@@ -82,7 +82,11 @@ function NonEmptyBarChart({
 
   return (
     <View testID="surah-bar-chart">
-      <ChartFrame axis={axis} plotWidth={plotWidth}>
+      <ChartFrame
+        axis={axis}
+        categoryLabel={formatMessage('chart.surahAxis')}
+        plotWidth={plotWidth}
+      >
         {/* A change of direction invalidates the scroll offset, which a remount restores. */}
         <ScrollView
           key={language}

@@ -3,7 +3,9 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale';
-import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { ChartFrame } from './ChartFrame';
 import { ChartLabel } from './ChartLabel';
 import { ChartSlider } from './ChartSlider';
@@ -41,17 +43,20 @@ export function VerseLineChart({
   const spacing = getVerseSpacing(verseCount, plotWidth);
   const axis = createValueAxis(values);
   const points = listLinePoints(values, spacing, axis.maximum);
-  const selectionText = [
-    formatMessage('verse.number', { verse: selectedVerse }),
-    formatValue(getElement(values, selectedVerse - 1)),
-  ].join(formatMessage('common.separator'));
+  const verseText = formatMessage('verse.number', { verse: selectedVerse });
+  const valueText = formatValue(getElement(values, selectedVerse - 1));
+  const selectionText = verseText + formatMessage('common.separator') + valueText;
 
   const moveSelection = (stepCount: number): void =>
     onSelectVerse(clampNumber(selectedVerse + stepCount, 1, verseCount));
 
   return (
-    <View testID="verse-line-chart">
-      <ChartFrame axis={axis} plotWidth={plotWidth}>
+    <View testID="verse-line-chart" className="pb-2">
+      <ChartFrame
+        axis={axis}
+        categoryLabel={formatMessage('chart.verseAxis')}
+        plotWidth={plotWidth}
+      >
         <ChartSlider
           label={formatMessage('chart.selectedVerse')}
           value={selectedVerse}
@@ -66,10 +71,11 @@ export function VerseLineChart({
             selectedPoint={getElement(points, selectedVerse - 1)}
             width={plotWidth}
           />
-          <View aria-hidden testID="verse-axis" className="min-h-5">
+          <View aria-hidden className="min-h-7">
             {listVerseTicks(verseCount, plotWidth / TICK_BOX_WIDTH).map((verse) => (
               <View
                 key={verse}
+                testID="verse-tick"
                 className="absolute"
                 style={{
                   width: TICK_BOX_WIDTH,
@@ -89,12 +95,19 @@ export function VerseLineChart({
         hasNext={selectedVerse < verseCount}
         onStep={moveSelection}
       >
-        <Chip
-          label={selectionText}
+        <Touchable
           aria-label={formatMessage('chart.openVerse', { selectionText })}
-          trailingIcon={BookOpen}
           onPress={onOpenSelectedVerse}
-        />
+          className="min-h-touch w-full max-w-48 flex-row items-center gap-2 rounded-card bg-tint px-3"
+        >
+          <View className="flex-1">
+            <Text variant="label" color="accent">
+              {verseText}
+            </Text>
+            <Text variant="caption">{valueText}</Text>
+          </View>
+          <Icon icon={BookOpen} size={20} color="accent" />
+        </Touchable>
       </ChartStepper>
     </View>
   );

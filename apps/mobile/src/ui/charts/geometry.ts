@@ -10,6 +10,8 @@ export const VALUE_AXIS_WIDTH = 36;
 export const PLOT_TOP = 22;
 /** The y of value 0. */
 export const PLOT_BOTTOM = 134;
+/** The gap between the plot and the surah or verse numbers below it. */
+export const CATEGORY_GAP = 8;
 
 export function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
