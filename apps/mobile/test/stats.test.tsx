@@ -2,14 +2,17 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { ScrollView } from 'react-native';
 import { pressControl, renderApp } from './renderApp';
 
-// In a 390 px layout the plot is 328 px wide, and holds 6 of the 114 columns.
-const COLUMN_WIDTH = 328 / 6;
+// In a 390 px layout the plot holds 6 of the 114 columns.
+const PLOT_WIDTH = 328;
+const COLUMN_WIDTH = PLOT_WIDTH / 6;
 const ARABIC = { settings: { uiLanguage: 'ar' } };
 
 const getSlider = (name) => screen.getByRole('adjustable', { name });
 
 const scrollColumns = (x) =>
-  fireEvent.scroll(screen.getByTestId('bar-columns'), { nativeEvent: { contentOffset: { x } } });
+  fireEvent.scroll(screen.getByTestId('bar-columns'), {
+    nativeEvent: { contentOffset: { x }, layoutMeasurement: { width: PLOT_WIDTH } },
+  });
 
 it('opens at the totals of the whole Quran', async () => {
   await renderApp('/stats');
