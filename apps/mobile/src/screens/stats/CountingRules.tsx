@@ -36,7 +36,7 @@ export function CountingRules(): ReactNode {
               <View key={count} className="flex-row items-center justify-between gap-3">
                 <Text variant="label">{formatMessage('count.dots', { count })}</Text>
                 <Text language="ar" className="shrink">
-                  {TABLE_LETTERS.filter((letter) => getDotCount(letter) === count).join('  ')}
+                  {TABLE_LETTERS.filter((letter) => getDotCount(letter) === count).join(' ')}
                 </Text>
               </View>
             ))}
