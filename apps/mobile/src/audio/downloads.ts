@@ -17,6 +17,7 @@ function createDownloadedFile(surah: number, storedFile: StoredFile): AudioFile 
 export function createDownloadActions(
   services: AudioServices,
   { getState, setState }: StateContainer<DownloadsState>,
+  onDownloaded: (surah: number) => void,
 ): DownloadActions {
   let job: DownloadJob | null = null;
   let scan: Promise<void> | null = null;
@@ -50,7 +51,10 @@ export function createDownloadActions(
         const progress = totalBytes === null ? 0 : Math.min(1, receivedBytes / totalBytes);
         setFile({ ...file, bytes: receivedBytes, progress });
       },
-      onSuccess: (storedFile) => finishJob(createDownloadedFile(surah, storedFile)),
+      onSuccess(storedFile) {
+        finishJob(createDownloadedFile(surah, storedFile));
+        onDownloaded(surah);
+      },
       onFailure: (failure) => finishJob({ ...file, state: 'failed', failure }),
     });
   }

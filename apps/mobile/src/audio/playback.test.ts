@@ -128,6 +128,43 @@ describe('choosing the file', () => {
     expect(player.track.uri).toBe('file:001.mp3');
   });
 
+  it('moves from the stream to a file that has just been downloaded', async () => {
+    const { playFrom, player, downloadSurah } = createPlaybackFixture();
+    await playFrom(1, 1);
+    await player.advanceTime(7_000);
+    await downloadSurah(1);
+    expect(player).toMatchObject({
+      track: { uri: 'file:001.mp3' },
+      positionMs: 7_000,
+      isPlaying: true,
+    });
+  });
+
+  it.each(['paused', 'failed'])(
+    'resumes a %s stream from a file downloaded since',
+    async (state) => {
+      const { playFrom, player, downloadSurah, getState } = createPlaybackFixture();
+      await playFrom(1, 3);
+      player.emitStatus(state);
+      await downloadSurah(1);
+      expect(getState().status).toBe('paused');
+      getState().resume();
+      await flushPromises();
+      expect(player).toMatchObject({
+        track: { uri: 'file:001.mp3' },
+        positionMs: 10_000,
+        isPlaying: true,
+      });
+    },
+  );
+
+  it('is not interrupted by the download of another surah', async () => {
+    const { playFrom, player, downloadSurah } = createPlaybackFixture();
+    await playFrom(1, 1);
+    await downloadSurah(2);
+    expect(player.listeners).toHaveLength(1);
+  });
+
   it('streams when the storage cannot be read', async () => {
     const { playFrom, player, services } = createPlaybackFixture();
     services.audioFiles.getLocalUri = () => Promise.reject(new Error('storage is unavailable'));

@@ -34,6 +34,7 @@ export function createPlaybackActions(
   const { audioSource, audioPlayer } = services;
   let session: TrackSession | null = null;
   let timings: SurahTimings | null = null;
+  /** The last position that was reported or requested. A track starts there once it has loaded. */
   let lastPositionMs = 0;
 
   // A stalled stream raises no error and may send no status, so only progress counts as playing.
@@ -65,9 +66,8 @@ export function createPlaybackActions(
     setStatus('idle', { repeat: null });
   }
 
-  function loadSurah({ surah, verse }: VerseLocation, repeat: Repeat | null): void {
+  function openSession(surah: number): void {
     session?.close();
-    timings = audioSource.getTimings(surah);
     session = openTrackSession(services, surah, {
       onResolve: (isLocal) => setState({ isLocal }),
       onLoad: handleLoad,
@@ -75,6 +75,17 @@ export function createPlaybackActions(
       onSeekEnd: handleSeekEnd,
       onError: handleError,
     });
+  }
+
+  function seekToPosition(positionMs: number): void {
+    lastPositionMs = positionMs;
+    session?.seekTo(positionMs);
+  }
+
+  function loadSurah({ surah, verse }: VerseLocation, repeat: Repeat | null): void {
+    openSession(surah);
+    timings = audioSource.getTimings(surah);
+    seekToPosition(timings ? getSeekPosition(timings, verse) : 0);
     setStatus('loading', {
       surah,
       verse: timings ? verse : 1,
@@ -88,10 +99,11 @@ export function createPlaybackActions(
   function handleLoad(durationMs: number): void {
     if (timings && !matchesDuration(timings, durationMs)) {
       timings = null;
+      lastPositionMs = 0;
       setState({ hasTimings: false, verse: 1, repeat: null });
     }
     audioPlayer.setSpeed(getState().speed);
-    seekToVerse(getState().verse);
+    seekToPosition(lastPositionMs);
   }
 
   function handleSeekEnd(): void {
@@ -138,7 +150,7 @@ export function createPlaybackActions(
   function finishIteration(surahTimings: SurahTimings, repeat: Repeat): void {
     if (repeat.iteration >= repeat.count) return stop();
     // The opening is not part of what is memorized, so only the first iteration plays it.
-    session?.seekTo(getVerseStart(surahTimings, repeat.firstVerse));
+    seekToPosition(getVerseStart(surahTimings, repeat.firstVerse));
     setState({
       verse: repeat.firstVerse,
       verseProgress: 0,
@@ -147,9 +159,9 @@ export function createPlaybackActions(
   }
 
   function seekToVerse(verse: number): void {
-    if (!timings) return session?.seekTo(0);
+    if (!timings) return seekToPosition(0);
     const { repeat } = getState();
-    session?.seekTo(getSeekPosition(timings, verse));
+    seekToPosition(getSeekPosition(timings, verse));
     setState({
       verse,
       verseProgress: 0,
@@ -179,8 +191,19 @@ export function createPlaybackActions(
       loadSurah({ surah, verse }, repeat);
     } else if (status === 'paused') {
       setStatus('loading');
-      session?.play();
+      if (session) session.play();
+      else openSession(surah);
     }
+  }
+
+  function switchToDownload(downloadedSurah: number): void {
+    const { status, surah } = getState();
+    if (status === 'idle' || surah !== downloadedSurah) return;
+    // Loading takes the audio session from other apps, so a silent recitation waits for `resume`.
+    const isSilent = status === 'paused' || status === 'error';
+    if (isSilent) releasePlayer();
+    else openSession(surah);
+    setStatus(isSilent ? 'paused' : 'loading');
   }
 
   return {
@@ -189,6 +212,7 @@ export function createPlaybackActions(
     resume,
     stop,
     seekToVerse,
+    switchToDownload,
     setSpeed(speed) {
       audioPlayer.setSpeed(speed);
       setState({ speed });

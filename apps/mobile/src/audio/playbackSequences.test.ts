@@ -39,6 +39,7 @@ const STEPS = {
   seek: ({ getState }, value) => getState().seekToVerse(pickVerse(value)),
   pause: ({ getState }) => getState().pause(),
   resume: ({ getState }) => getState().resume(),
+  finishDownload: ({ getState }, value) => getState().switchToDownload(pickSurah(value)),
   swipe: ({ getState }) => getState().stop(),
   settleOneCall: ({ pendingCalls }, value) =>
     pendingCalls.splice(value % pendingCalls.length, 1)[0]?.(),

@@ -39,6 +39,8 @@ export interface PlaybackActions {
   stop: () => void;
   /** Moves within the current surah, and leaves a paused recitation paused. */
   seekToVerse: (verse: number) => void;
+  /** If `surah` is the current one, replaces its stream by its new file at the same position. */
+  switchToDownload: (surah: number) => void;
   setSpeed: (speed: number) => void;
   /** False when `surah` has no timings, or its loaded file does not match them. */
   canRepeat: (surah: number) => boolean;

@@ -26,15 +26,15 @@ export interface AudioStores {
 
 /** Calls no service, so the player, the timings and the storage are not touched at launch. */
 export function createAudioStores(services: AudioServices, options: PlaybackOptions): AudioStores {
-  return {
-    playback: createStore<PlaybackStoreState>((setState, getState) => ({
-      ...INITIAL_PLAYBACK_STATE,
-      reciterName: services.audioSource.reciterName,
-      ...createPlaybackActions(services, { getState, setState }, options),
-    })),
-    downloads: createStore<DownloadsStoreState>((setState, getState) => ({
-      ...createDownloadsState(),
-      ...createDownloadActions(services, { getState, setState }),
-    })),
-  };
+  const playback = createStore<PlaybackStoreState>((setState, getState) => ({
+    ...INITIAL_PLAYBACK_STATE,
+    reciterName: services.audioSource.reciterName,
+    ...createPlaybackActions(services, { getState, setState }, options),
+  }));
+  const { switchToDownload } = playback.getState();
+  const downloads = createStore<DownloadsStoreState>((setState, getState) => ({
+    ...createDownloadsState(),
+    ...createDownloadActions(services, { getState, setState }, switchToDownload),
+  }));
+  return { playback, downloads };
 }

@@ -5,7 +5,7 @@ import { createFakeAudioServices } from './fakeAudioServices';
 /** A playback store on the fake services, where verses start at 2 s, 6 s, 10 s and so on. */
 export function createPlaybackFixture({ continueNextSurah = false } = {}) {
   const services = createFakeAudioServices();
-  const { playback } = createAudioStores(services, {
+  const { playback, downloads } = createAudioStores(services, {
     shouldContinueNextSurah: () => continueNextSurah,
   });
 
@@ -14,5 +14,10 @@ export function createPlaybackFixture({ continueNextSurah = false } = {}) {
     await flushPromises();
   }
 
-  return { ...playback, services, player: services.audioPlayer, playFrom };
+  async function downloadSurah(surah: number) {
+    await downloads.getState().downloadSurah(surah);
+    await flushPromises();
+  }
+
+  return { ...playback, services, player: services.audioPlayer, playFrom, downloadSurah };
 }

@@ -80,7 +80,9 @@ export function createExpoPlayer({ pollIntervalMs }: ExpoPlayerOptions = {}): Au
       unsubscribe = subscribe(player, onStatus);
       player.replace({ uri });
     },
-    play: () => player?.play(),
+    play() {
+      if (player?.paused) player.play();
+    },
     pause: () => player?.pause(),
     // Without zero tolerances, iOS may seek into another verse.
     seekTo: async (positionMs) => player?.seekTo(positionMs / 1000, 0, 0),
