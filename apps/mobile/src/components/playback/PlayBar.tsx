@@ -24,7 +24,7 @@ interface PlayBarProps {
 export function PlayBar({ location, onSelectVerse }: PlayBarProps): ReactNode {
   const { surah } = location;
   const { verseCount } = getSurah(surah);
-  const { formatMessage, getSurahName } = useLocale();
+  const { formatMessage, getSurahName, isRtl } = useLocale();
   const { playFrom, resume, seekToVerse } = useStores().playback.getState();
   const playback = usePlaybackSummary();
 
@@ -58,21 +58,22 @@ export function PlayBar({ location, onSelectVerse }: PlayBarProps): ReactNode {
             </Text>
             <PlaybackCaption status={status} repeat={repeat} />
           </View>
-          <IconButton
-            icon={SkipBack}
-            isDirectional
-            label={formatMessage('playback.previous')}
-            disabled={!isVerseKnown || verse === 1}
-            onPress={() => selectVerse(verse - 1)}
-          />
-          <PlayPauseButton status={status} tone="solid" onPlay={startPlayback} />
-          <IconButton
-            icon={SkipForward}
-            isDirectional
-            label={formatMessage('playback.next')}
-            disabled={!isVerseKnown || verse === verseCount}
-            onPress={() => selectVerse(verse + 1)}
-          />
+          {/* Media controls keep their left-to-right order in an RTL layout. */}
+          <View className={isRtl ? 'flex-row-reverse' : 'flex-row'}>
+            <IconButton
+              icon={SkipBack}
+              label={formatMessage('playback.previous')}
+              disabled={!isVerseKnown || verse === 1}
+              onPress={() => selectVerse(verse - 1)}
+            />
+            <PlayPauseButton status={status} tone="solid" onPlay={startPlayback} />
+            <IconButton
+              icon={SkipForward}
+              label={formatMessage('playback.next')}
+              disabled={!isVerseKnown || verse === verseCount}
+              onPress={() => selectVerse(verse + 1)}
+            />
+          </View>
         </View>
         <PlayBarOptions location={{ surah, verse }} repeat={repeat} />
       </View>

@@ -64,6 +64,7 @@ export const RECITATION_MESSAGES = {
   'downloads.download': { en: 'Download {name}', ar: 'تنزيل سورة {name}' },
   'downloads.cancel': { en: 'Cancel downloading {name}', ar: 'إلغاء تنزيل سورة {name}' },
   'downloads.retry': { en: 'Retry {name}', ar: 'إعادة المحاولة لسورة {name}' },
+  'downloads.retryShort': { en: 'Retry', ar: 'إعادة' },
   'downloads.delete': { en: 'Delete {name}', ar: 'حذف تلاوة سورة {name}' },
   'downloads.deleteTitle': { en: 'Delete the audio of {name}?', ar: 'حذف تلاوة سورة {name}؟' },
   'downloads.deleteAll': { en: 'Delete all downloads', ar: 'حذف كل التنزيلات' },

@@ -86,7 +86,7 @@ function DownloadRowAction({
     case 'failed':
       return (
         <Chip
-          label={formatMessage('common.retry')}
+          label={formatMessage('downloads.retryShort')}
           aria-label={formatMessage('downloads.retry', { name })}
           onPress={startDownload}
         />
