@@ -1,4 +1,4 @@
-import type { AudioServices } from '../../src/services/audio';
+import type { AudioServices } from '@/services/audio';
 
 /** Decides how each stream and download behaves. Its fields may be changed at any time. */
 export interface FakeHost {

@@ -2,8 +2,8 @@ import { Platform } from 'react-native';
 import {
   createBrowserAudioServices,
   createPhoneAudioServices,
-} from '../../src/platform/audio/audioServices';
-import type { AudioServices } from '../../src/services/audio';
+} from '@/platform/audio/audioServices';
+import type { AudioServices } from '@/services/audio';
 import { applyFakeHost, type FakeHost } from './fakeHost';
 import { standInSource } from './standInSource';
 

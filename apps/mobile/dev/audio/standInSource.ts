@@ -1,7 +1,7 @@
 import { getSurah, getVerseIndex, loadCountColumns } from '@mathani/content';
 import type { SurahTimings } from '@mathani/quran/timing';
 import { Asset } from 'expo-asset';
-import type { AudioSource } from '../../src/services/audio';
+import type { AudioSource } from '@/services/audio';
 import ticks180s from './clips/ticks-180s.mp3';
 import ticks18s from './clips/ticks-18s.mp3';
 import ticks45s from './clips/ticks-45s.mp3';

@@ -56,10 +56,12 @@ const STEPS = {
   advanceClock: (_, value) => void vi.advanceTimersByTime(value * 250),
   interrupt: ({ player }) => player.isPlaying && player.emitStatus('paused'),
   failStream: ({ player }) => player.emitStatus('failed'),
-  sendLateEvent({ player }, value) {
+  sendLateEvent({ player, getState }, value) {
     const staleListeners = player.track ? player.listeners.slice(0, -1) : player.listeners;
     const status = { state: PLAYER_STATES[value % 5], positionMs: value * 300, durationMs: 18_000 };
+    const stateBeforeEvent = getState();
     staleListeners[value % staleListeners.length]?.(status);
+    expect(getState()).toBe(stateBeforeEvent);
   },
 };
 

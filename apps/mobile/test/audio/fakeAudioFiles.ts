@@ -20,24 +20,24 @@ export class FakeAudioFiles implements AudioFiles {
   requests: TransferRequest[] = [];
   finishTransfer = () => {};
 
-  listNames() {
+  listNames = () => {
     return [...this.sizes.keys()];
-  }
+  };
 
-  async scanFiles() {
+  scanFiles = async () => {
     for (const name of this.listNames()) if (name.endsWith('.part')) this.sizes.delete(name);
     return [...this.sizes].map(([name, bytes]) => ({ remoteKey: name, localPath: name, bytes }));
-  }
+  };
 
-  async getLocalUri(remoteKey: string) {
+  getLocalUri = async (remoteKey: string) => {
     return this.sizes.has(remoteKey) ? `file:${remoteKey}` : null;
-  }
+  };
 
-  async deleteFile(remoteKey: string) {
+  deleteFile = async (remoteKey: string) => {
     this.sizes.delete(remoteKey);
-  }
+  };
 
-  createTransfer(request: TransferRequest): FileTransfer {
+  createTransfer = (request: TransferRequest): FileTransfer => {
     const { remoteKey, onProgress } = request;
     const partialName = `${remoteKey}.part`;
     const behavior = this.behaviorByRemoteKey[remoteKey] ?? this.defaultBehavior;
@@ -69,5 +69,5 @@ export class FakeAudioFiles implements AudioFiles {
       },
       discard: () => this.sizes.delete(partialName),
     };
-  }
+  };
 }

@@ -20,9 +20,9 @@ export class FakeAudioPlayer implements AudioPlayer {
   /** The listener of every track so far, so that a test can send a late event to a replaced one. */
   listeners: ((status: PlayerStatus) => void)[] = [];
 
-  async activateSession() {}
+  activateSession = async () => {};
 
-  loadTrack(track: AudioTrack, onStatus: (status: PlayerStatus) => void) {
+  loadTrack = (track: AudioTrack, onStatus: (status: PlayerStatus) => void) => {
     this.release();
     this.track = track;
     this.listeners.push(onStatus);
@@ -32,46 +32,46 @@ export class FakeAudioPlayer implements AudioPlayer {
       if (behavior === 'resolve') this.finishLoading();
       if (behavior === 'throw') this.emitStatus('failed');
     });
-  }
+  };
 
-  play() {
+  play = () => {
     this.isPlaying = this.track !== null;
-  }
+  };
 
-  pause() {
+  pause = () => {
     this.isPlaying = false;
-  }
+  };
 
-  async seekTo(positionMs: number) {
+  seekTo = async (positionMs: number) => {
     this.positionMs = positionMs;
-  }
+  };
 
-  setSpeed(speed: number) {
+  setSpeed = (speed: number) => {
     this.speed = speed;
-  }
+  };
 
-  release() {
+  release = () => {
     this.track = null;
     this.isPlaying = false;
     this.positionMs = 0;
     this.durationMs = 0;
     this.speed = 1;
-  }
+  };
 
-  finishLoading() {
+  finishLoading = () => {
     if (!this.track || this.durationMs > 0) return;
     this.durationMs = getFakeDuration(parseSurahFromUri(this.track.uri)) + this.durationOffsetMs;
     this.emitStatus('paused');
-  }
+  };
 
   /** Also stands for a change from outside the app, such as a call or a lock-screen control. */
-  emitStatus(state: PlayerStatus['state']) {
+  emitStatus = (state: PlayerStatus['state']) => {
     if (state !== 'buffering') this.isPlaying = state === 'playing';
     this.listeners.at(-1)?.({ state, positionMs: this.positionMs, durationMs: this.durationMs });
-  }
+  };
 
   /** Plays for `elapsedMs` of clock time, and reports its status at the real interval. */
-  async advanceTime(elapsedMs: number) {
+  advanceTime = async (elapsedMs: number) => {
     for (let time = 0; time < elapsedMs; time += PLAYER_STATUS_INTERVAL_MS) {
       await flushPromises();
       if (!this.isPlaying) continue;
@@ -80,7 +80,7 @@ export class FakeAudioPlayer implements AudioPlayer {
       this.emitStatus(this.positionMs === this.durationMs ? 'ended' : 'playing');
     }
     await flushPromises();
-  }
+  };
 }
 
 const MAX_PROMISE_CHAIN_LENGTH = 30;
