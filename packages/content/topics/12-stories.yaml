@@ -248,7 +248,7 @@ topics:
     english: The Sabbath and those who broke it
     arabic: السبت وأصحاب السبت
     verses: |
-      2:65-66, 4:47, 4:154, 5:60, 7:163-166, 16:124
+      2:65-66, 4:47, 4:154, 7:163-166, 16:124
 
   saul:
     english: Saul (Talut) and Goliath (Jalut)
