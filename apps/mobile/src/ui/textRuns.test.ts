@@ -2,23 +2,27 @@ import { loadArabicTexts } from '@mathani/content';
 import { expect, it } from 'vitest';
 import { splitIntoRuns } from './textRuns';
 
-it('joins adjacent tokens of one style, with the space between them', () => {
-  const getStyle = (tokenIndex) => ([1, 2].includes(tokenIndex) ? 'match' : undefined);
-  expect(splitIntoRuns('a b c d', 'en', getStyle)).toEqual([
-    { text: 'a ', style: undefined },
-    { text: 'b c', style: 'match' },
-    { text: ' d', style: undefined },
+it('joins adjacent highlighted tokens, with the space between them', () => {
+  expect(splitIntoRuns('a b c d', { language: 'en', highlights: [1, 2] })).toEqual([
+    { text: 'a ', isHighlighted: false },
+    { text: 'b c', isHighlighted: true },
+    { text: ' d', isHighlighted: false },
   ]);
 });
 
 it('ties a pause mark to the word before it', () => {
-  const [run] = splitIntoRuns('رَيْبَ ۛ فِيهِ', 'ar', () => undefined);
+  const [run] = splitIntoRuns('رَيْبَ ۛ فِيهِ', { language: 'ar' });
   expect(run.text).toBe('رَيْبَ\u00A0ۛ فِيهِ');
+});
+
+it('replaces the tokens after the limit with an ellipsis', () => {
+  const [run] = splitIntoRuns('a b c d', { language: 'en', maxTokenCount: 2 });
+  expect(run.text).toBe('a b\u00A0…');
 });
 
 it('changes nothing else in any verse', () => {
   const renderText = (text) =>
-    splitIntoRuns(text, 'ar', (tokenIndex) => tokenIndex % 3 || undefined)
+    splitIntoRuns(text, { language: 'ar', highlights: [0, 2, 3, 7] })
       .map((run) => run.text)
       .join('')
       .replaceAll('\u00A0', ' ');
