@@ -14,10 +14,9 @@ import {
   getVerseCard,
   openReaderAt,
   runVerseAction,
+  swipeLeft,
+  swipeRight,
 } from './support/reader';
-
-const swipeLeft = (page) => dragFinger(page, { x: 320, y: 400 }, { x: 80, y: 405 });
-const swipeRight = (page) => dragFinger(page, { x: 80, y: 400 }, { x: 320, y: 405 });
 
 const readSavedPosition = (page) =>
   page.evaluate(() => JSON.parse(localStorage.getItem('mathani/v1/position')));

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { pressButton } from './actions';
+import { dragFinger, pressButton } from './actions';
 
 const CENTER_TOLERANCE_PX = 4;
 
@@ -42,3 +42,6 @@ export async function runVerseAction(page: Page, verseId: string, actionName: st
   await getVerseCard(page, verseId).getByRole('button').last().click();
   await pressButton(page.getByRole('dialog'), actionName);
 }
+
+export const swipeLeft = (page: Page) => dragFinger(page, { x: 320, y: 400 }, { x: 80, y: 405 });
+export const swipeRight = (page: Page) => dragFinger(page, { x: 80, y: 400 }, { x: 320, y: 405 });
