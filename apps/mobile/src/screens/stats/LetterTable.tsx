@@ -11,8 +11,8 @@ export const LetterTable = memo(function LetterTable({ scope }: { scope: StatsSc
   const { formatMessage } = useLocale();
   const title = formatMessage('stats.letterTable');
   const rows = getLetterTable(scope);
-  const letterCounts = rows.map(({ letterCount }) => letterCount);
-  const largestCount = Math.max(...letterCounts);
+  const occurrenceCounts = rows.map(({ letterCount }) => letterCount);
+  const largestCount = Math.max(...occurrenceCounts);
   const absentLetters = rows.filter((row) => row.letterCount === 0).map(({ letter }) => letter);
 
   return (
@@ -41,7 +41,7 @@ export const LetterTable = memo(function LetterTable({ scope }: { scope: StatsSc
           ))}
         <LetterTableRow
           name={formatMessage('stats.total')}
-          letterCount={sumNumbers(letterCounts)}
+          letterCount={sumNumbers(occurrenceCounts)}
           dotCount={sumNumbers(rows.map(({ dotCount }) => dotCount))}
         />
       </View>
