@@ -67,7 +67,9 @@ export function findCorrections(index: TextIndex, word: string): string[] {
   const middle = typedKey.length >> 1;
   const head = typedKey.slice(0, middle);
   const tail = typedKey.slice(middle + 1);
-  const hasNearLength = (key: string): boolean => Math.abs(key.length - typedKey.length) <= 2;
+  const maxEditCount = typedKey.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  const hasNearLength = (key: string): boolean =>
+    Math.abs(key.length - typedKey.length) <= maxEditCount;
   const keyIndexes = new Set([
     ...index.keys.findRowsContaining(head, (key) => hasNearLength(key) && key.startsWith(head)),
     ...index.keys.findRowsContaining(tail, (key) => hasNearLength(key) && key.endsWith(tail)),

@@ -59,9 +59,10 @@ export function listLooseQueryKeys(word: string): string[] {
   return foldDistinct([word, ...respellings.filter((respelling) => respelling !== word)]);
 }
 
-/** The keys of `word` as typed, with or without its dagger alefs. Only these act as prefixes. */
-export function listPrefixKeys(word: string): string[] {
-  return endsWithTaMarbuta(word) ? [] : [foldWord(word), foldWord(word.replace(DAGGER_ALEF, ''))];
+/** A respelling matches only a whole word: as a prefix, راف for رؤف would find رافعك. */
+export function isPrefixKey(word: string, key: string): boolean {
+  if (endsWithTaMarbuta(word)) return false;
+  return key === word || key === foldWord(word) || key === foldWord(word.replace(DAGGER_ALEF, ''));
 }
 
 /** A final ة can only end a word, so such a query word is not a prefix. */

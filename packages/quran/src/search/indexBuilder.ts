@@ -25,7 +25,9 @@ interface FormOccurrences extends IndexedForm {
   positions: number[];
 }
 
-function encodeKeys(forms: readonly IndexedForm[]): Pick<EncodedIndex, 'keys' | 'keyEntries'> {
+function encodeKeys(
+  forms: readonly IndexedForm[],
+): Pick<EncodedIndex, 'keyCount' | 'keys' | 'keyEntries'> {
   const entriesByKey = new Map<string, number[]>();
   forms.forEach(({ keys }, formId) => {
     for (const formKey of keys) {
@@ -35,6 +37,7 @@ function encodeKeys(forms: readonly IndexedForm[]): Pick<EncodedIndex, 'keys' | 
   });
   const rows = Array.from(entriesByKey).sort(([first], [second]) => (first < second ? -1 : 1));
   return {
+    keyCount: rows.length,
     keys: encodeTable(rows.map(([key]) => key)),
     keyEntries: encodeTable(rows.map(([, entries]) => encodeAscending(entries))),
   };

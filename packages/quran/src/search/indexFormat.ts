@@ -54,6 +54,7 @@ export function isStemEntry(entry: KeyEntry): boolean {
 export interface EncodedIndex {
   language: TextLanguage;
   verseCount: number;
+  keyCount: number;
   /** Sorted. */
   keys: string[];
   /** For each key, its ascending `KeyEntry` values. */

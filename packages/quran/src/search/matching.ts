@@ -67,13 +67,13 @@ function matchInLanguage(
   );
   if (hasMatches(result) || matcher.index.language !== 'ar' || words.length === 1) return result;
 
-  // Words that match as a phrase are all present, so the last two serve both modes.
+  // Words that match as a phrase are all present, so these serve both modes.
   const fallbacks = [
-    () =>
-      isPhrase || rules.tier === SpellingTier.everyday ? [] : matchEachWord(loosenRules(rules)),
     () => [matchPhrase(matcher, words, loosenRules(rules))],
     () => [matchIgnoringSpaces(matcher, words, getUnspacedRules(rules))],
   ];
+  if (!isPhrase && rules.tier === SpellingTier.mushaf)
+    fallbacks.unshift(() => matchEachWord(loosenRules(rules)));
   for (const listClauses of fallbacks) {
     const fallbackResult = createConjunction(listClauses());
     if (hasMatches(fallbackResult)) return fallbackResult;

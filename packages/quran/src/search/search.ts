@@ -5,8 +5,8 @@ import { matchText } from './matching';
 import type { Highlights, SearchError, SearchOutcome, SearchRequest, TextLanguage } from './types';
 import { countVisibleCharacters } from './words';
 
-export const MIN_QUERY_LENGTH = 2;
-export const QUERY_LENGTH_LIMIT = 4000;
+const MIN_QUERY_LENGTH = 2;
+const QUERY_LENGTH_LIMIT = 4000;
 export const RESULT_ROW_LIMIT = 2000;
 
 /** Every matching verse, uncapped. */

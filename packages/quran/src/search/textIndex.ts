@@ -3,9 +3,6 @@ import type { EncodedIndex, KeyEntry } from './indexFormat';
 import { POSITIONS_PER_VERSE, sliceByValue, SPAN_RADIX } from './spans';
 import type { TextLanguage } from './types';
 
-const BEFORE_LETTERS = '-';
-const AFTER_LETTERS = '\uFFFF';
-
 /** Reads one language's `EncodedIndex`. Each part is decoded when a query first needs it. */
 export class TextIndex {
   readonly language: TextLanguage;
@@ -32,8 +29,14 @@ export class TextIndex {
 
   /** Visits the entries of `key` and, with `isPrefix`, of every key that starts with it. */
   forEachEntry(key: string, isPrefix: boolean, visitEntry: (entry: KeyEntry) => void): void {
-    const endIndex = this.keys.findLowerBound(key + (isPrefix ? AFTER_LETTERS : BEFORE_LETTERS));
-    for (let keyIndex = this.keys.findLowerBound(key); keyIndex < endIndex; keyIndex++) {
+    const { keys } = this;
+    for (
+      let keyIndex = keys.findLowerBound(key);
+      keyIndex < this.encodedIndex.keyCount;
+      keyIndex++
+    ) {
+      const indexedKey = keys.get(keyIndex);
+      if (isPrefix ? !indexedKey.startsWith(key) : indexedKey !== key) return;
       this.getEntries(keyIndex).forEach(visitEntry);
     }
   }

@@ -1,5 +1,5 @@
 import { convertToAsciiDigits } from '../digits';
-import { foldDistinct, listLooseQueryKeys, listPrefixKeys, removeHamzas } from './folding';
+import { foldDistinct, isPrefixKey, listLooseQueryKeys, removeHamzas } from './folding';
 import { listStems } from './particles';
 import { extractQueryWords, extractWords, joinHyphenatedWords } from './words';
 
@@ -23,9 +23,7 @@ export function encodeTextKeys(text: string): string {
 export function createKeyMatcher(query: string): (textKeys: string) => boolean {
   const numbers = extractNumbers(convertToAsciiDigits(query).replace(BRACKETED_NUMBER, ''));
   const patternsByWord = [...extractQueryWords(query), ...numbers].map((word) =>
-    listLooseQueryKeys(word).map((key) =>
-      listPrefixKeys(word).includes(key) ? ` ${key}` : ` ${key} `,
-    ),
+    listLooseQueryKeys(word).map((key) => (isPrefixKey(word, key) ? ` ${key}` : ` ${key} `)),
   );
   return (textKeys) =>
     patternsByWord.length > 0 &&

@@ -1,4 +1,4 @@
-import { getSpanVerse } from './spans';
+import { SPANS_PER_VERSE } from './spans';
 
 /** One bit for each verse index. */
 export type VerseSet = Int32Array;
@@ -9,7 +9,8 @@ export function createVerseSet(verseCount: number): VerseSet {
 
 export function addSpanVerses(verseSet: VerseSet, spans: readonly number[]): void {
   for (const span of spans) {
-    const verseIndex = getSpanVerse(span);
+    // `getSpanVerse` inlined, because Hermes does not inline and this loop is hot.
+    const verseIndex = (span / SPANS_PER_VERSE) | 0;
     const blockIndex = verseIndex >> 5;
     verseSet[blockIndex] = (verseSet[blockIndex] ?? 0) | (1 << (verseIndex & 31));
   }

@@ -2,8 +2,8 @@ import { Clause, type FormMatch } from './clause';
 import {
   endsWithTaMarbuta,
   foldDistinct,
+  isPrefixKey,
   listLooseQueryKeys,
-  listPrefixKeys,
   listQueryKeys,
 } from './folding';
 import {
@@ -63,10 +63,9 @@ export class WordMatcher {
 
   private lookUpWord(word: string, { tier, allowsParticles, allowsSuffix }: WordRules): Clause {
     const keys = tier === SpellingTier.loose ? listLooseQueryKeys(word) : listQueryKeys(word);
-    const prefixKeys = allowsSuffix ? listPrefixKeys(word) : [];
     const formIds = new Set<number>();
     for (const key of keys) {
-      this.index.forEachEntry(key, prefixKeys.includes(key), (entry) => {
+      this.index.forEachEntry(key, allowsSuffix && isPrefixKey(word, key), (entry) => {
         if (getEntryTier(entry) > tier || getEntryMinPrefixLength(entry) > key.length) return;
         if (allowsParticles || !isStemEntry(entry)) formIds.add(getEntryFormId(entry));
       });
