@@ -6,7 +6,10 @@ export const BOOKMARKS_MESSAGES = {
     en: { one: '{count} bookmark', other: '{count} bookmarks' },
     ar: { one: 'علامة واحدة', two: 'علامتان', few: '{count} علامات', other: '{count} علامة' },
   },
-  'bookmarks.matchCount': { en: '{count} of {total}', ar: '{count} من {total}' },
+  'bookmarks.matchCount': {
+    en: '{count} of {total}',
+    ar: { zero: 'لا نتائج', other: '{count} من {total}' },
+  },
   'bookmarks.add': { en: 'Add a bookmark', ar: 'إضافة علامة' },
   'bookmarks.addSubmit': { en: 'Add', ar: 'إضافة' },
   'bookmarks.filter': { en: 'Filter bookmarks', ar: 'ابحث في العلامات' },

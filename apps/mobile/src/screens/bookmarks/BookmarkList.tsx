@@ -28,11 +28,11 @@ export function BookmarkList({ items, transfer, ...cardActions }: BookmarkListPr
   const countKey = matches.length < items.length ? 'bookmarks.matchCount' : 'bookmarks.count';
 
   const toolbar = (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-gutter py-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-1 px-gutter py-1">
       <Text variant="label" aria-live="polite">
         {formatMessage(countKey, { count: matches.length, total: items.length })}
       </Text>
-      <View className="shrink flex-row flex-wrap gap-x-2">
+      <View className="shrink flex-row flex-wrap gap-x-1">
         <Chip
           icon={FileDown}
           label={formatMessage('import.action')}

@@ -63,7 +63,10 @@ export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactN
         </View>
       </Animated.View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <Animated.View style={rowStyle}>{children}</Animated.View>
+        <Animated.View style={rowStyle}>
+          {/* An opaque backing, since a pressed row is translucent. */}
+          <View className="rounded-card bg-page">{children}</View>
+        </Animated.View>
       </GestureDetector>
     </View>
   );
