@@ -230,3 +230,13 @@ it('writes a change that is made while the same key is being written', async () 
   expect(await stores.flushWrites()).toBe(true);
   expect(listVerseIds(await loadStores(stores.services))).toEqual(['2:1', '2:2']);
 });
+
+it('keeps a bookmark that another browser tab wrote under the same key', async () => {
+  const firstTab = await loadStores();
+  const secondTab = await loadStores(firstTab.services);
+  firstTab.bookmarks.getState().addBookmark('2:1');
+  await firstTab.flushWrites();
+  secondTab.bookmarks.getState().addBookmark('2:2');
+  await secondTab.flushWrites();
+  expect(listVerseIds(await loadStores(firstTab.services))).toEqual(['2:1', '2:2']);
+});

@@ -31,8 +31,8 @@ export interface BookmarksState {
 }
 
 /**
- * A verse has two records only if it was bookmarked again while its key was unreadable. Both stay
- * in storage, and the later one with a note is shown.
+ * A verse has two records only if it was bookmarked again while its key was unreadable, or in
+ * another browser tab. Both stay in storage, and the later one with a note is shown.
  */
 function indexByVerseId(bookmarks: readonly Bookmark[]): BookmarksByVerseId {
   const index: Record<VerseId, Bookmark> = {};
