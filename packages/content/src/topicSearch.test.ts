@@ -48,9 +48,19 @@ describe('findNamedTopics', () => {
     ['prayer', 'الصلاة'],
     ['salah', 'الصلاة'],
     ['الصلوة', 'الصلاة'],
+    ['forgiveness', 'مغفرة'],
+    ['رحمة', 'رحمة'],
+    ['mercy of allah', 'رحمة'],
+    ['badr', 'غزوة'],
+    ['محمد', 'محمد'],
+    ['knowledge', 'العلم'],
     ['the sun', 'الشمس'],
   ])('offers for %s first a topic that starts with %s', (query, expected) => {
     expect(findNamedTopics(query)[0].titleAr.split(' ')[0]).toBe(expected);
+  });
+
+  it('leaves out titles that only list the name', () => {
+    expect(findNamedTopics('mercy').map(({ titleEn }) => titleEn)).toEqual(['The mercy of Allah']);
   });
 
   it.each(['', 'the', 'and', 'of', 'al', 'mer', 'في', 'عليه', 'allah', 'الله', 'constructor'])(

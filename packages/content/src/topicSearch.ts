@@ -10,6 +10,9 @@ export interface HeadingKeys {
 
 const MAX_NAMED_TOPICS = 2;
 
+/** Drops a title that only lists the name when another title is about it. */
+const MIN_SHARE_OF_BEST_SCORE = 0.5;
+
 function loadHeadingKeys(): readonly HeadingKeys[] {
   return require('../generated/topic-keys.json') as HeadingKeys[];
 }
@@ -31,11 +34,12 @@ export function filterTopicHeadings(query: string): readonly TopicHeading[] {
 /** The topics that the whole query names, best first. */
 export function findNamedTopics(query: string): Topic[] {
   const getScore = createNameScorer(query);
-  return loadHeadingKeys()
-    .flatMap(({ topics }) => topics)
-    .map((keys, topicIndex) => ({ topicIndex, score: getScore(keys) }))
-    .filter(({ score }) => score > 0)
-    .sort((first, second) => second.score - first.score || first.topicIndex - second.topicIndex)
+  const scores = loadHeadingKeys().flatMap(({ topics }) => topics.map(getScore));
+  const minScore = Math.max(...scores) * MIN_SHARE_OF_BEST_SCORE;
+  return listTopics()
+    .map((topic, topicIndex) => ({ topic, score: getElement(scores, topicIndex) }))
+    .filter(({ score }) => score > minScore)
+    .sort((first, second) => second.score - first.score)
     .slice(0, MAX_NAMED_TOPICS)
-    .map(({ topicIndex }) => getElement(listTopics(), topicIndex));
+    .map(({ topic }) => topic);
 }

@@ -13,11 +13,18 @@ export interface TitleKeys {
 /** "Fasting (Sawm) and Ramadan" has three names, and "الصيام وشهر رمضان" has two. */
 const NAME_SEPARATOR = /[(),;،]| and | و/;
 
-/** Honorifics, and the words for month, story and battle, which are not part of a name. */
-const EPITHET = /عليه(?:ا|ما?)? السلام|صلى الله عليه وسلم|(^|و)(?:شهر|قصة|غزوة) /g;
+/** Honorifics, "of Allah", and the words for month, story and battle are not part of a name. */
+const EPITHET =
+  /عليه(?:ا|ما?)? السلام|(?:رسول الله )?صلى الله عليه وسلم|(?:Battle|story) of | of Allah| الله(?= |$)|(^|و)(?:شهر|قصة|غزوة) /g;
+
+/** Shared evenly among a title's names. */
+const TITLE_WEIGHT = 100;
+
+/** Ranks "Knowledge and learning" before "The knowledge of Allah". */
+const EPITHET_PENALTY = 20;
 
 /** A title's first name says more about its subject than a later one. */
-const FIRST_NAME_BONUS = 1;
+const FIRST_NAME_BONUS = 100;
 
 /** Latin words are kept as spelled: transliteration rules would confuse "sun" and "son". */
 function listNameKeys(words: readonly string[]): string[] {
@@ -27,18 +34,24 @@ function listNameKeys(words: readonly string[]): string[] {
   return Array.from(new Set([...strict, ...loose]));
 }
 
-export function createTitleKeys(titles: readonly string[]): TitleKeys {
-  const nameWeights = titles.flatMap((title) => {
-    const names = title
-      .replace(EPITHET, '$1')
-      .split(NAME_SEPARATOR)
-      .map(extractWords)
-      .filter((words) => words.length > 0);
-    return names.flatMap((words, index) => {
-      const weight = Number((1 / names.length).toFixed(2)) + (index === 0 ? FIRST_NAME_BONUS : 0);
-      return listNameKeys(words).map((key) => [key, weight] as const);
-    });
+function listNameWeights(title: string): [key: string, weight: number][] {
+  const names = title
+    .split(NAME_SEPARATOR)
+    .map(extractWords)
+    .filter((words) => words.length > 0);
+  return names.flatMap((words, index) => {
+    const weight = Math.round(TITLE_WEIGHT / names.length) + (index === 0 ? FIRST_NAME_BONUS : 0);
+    return listNameKeys(words).map((key): [string, number] => [key, weight]);
   });
+}
+
+export function createTitleKeys(titles: readonly string[]): TitleKeys {
+  const nameWeights = titles.flatMap((title) => [
+    ...listNameWeights(title.replace(EPITHET, '$1')).map(
+      ([key, weight]) => [key, weight - EPITHET_PENALTY] as const,
+    ),
+    ...listNameWeights(title),
+  ]);
   return {
     textKeys: encodeTextKeys(titles.join(' ')),
     nameWeights: Object.fromEntries(nameWeights),
