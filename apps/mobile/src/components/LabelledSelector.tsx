@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Selector, type SelectorOption } from '@/ui/Selector';
 import { Text } from '@/ui/Text';
 
@@ -10,22 +10,28 @@ interface LabelledSelectorProps<Value> {
   onChange: (value: Value) => void;
 }
 
+const LABEL_WIDTH = 64;
+/** At a font scale of 1. In a narrower window, the label goes above the selector. */
+const MIN_INLINE_WIDTH = 320;
+
 /** A selector beside its label. Labels share one width, so that stacked selectors line up. */
 export function LabelledSelector<Value extends string>(
   props: LabelledSelectorProps<Value>,
 ): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width >= MIN_INLINE_WIDTH * fontScale;
+
   return (
-    <View className="flex-row items-center gap-1">
+    <View className={isInline ? 'flex-row items-center gap-1' : ''}>
       <Text
         aria-hidden
         variant="caption"
         color="secondary"
-        maxFontSizeMultiplier={1.4}
-        className="w-[64px]"
+        style={{ minWidth: LABEL_WIDTH * fontScale }}
       >
         {props.label}
       </Text>
-      <Selector {...props} className="flex-1" />
+      <Selector {...props} className={isInline ? 'flex-1' : ''} />
     </View>
   );
 }

@@ -14,7 +14,7 @@ export const SEARCH_MESSAGES = {
   'search.placeholder.ref': { en: 'A reference, like 2:255', ar: 'موضع آية، مثل ٢:٢٥٥' },
   'search.hint.words': {
     en: 'Find the verses that hold all of your words, with or without diacritics.',
-    ar: 'اعثر على الآيات التي تجمع كلماتك، بتشكيل أو من دونه.',
+    ar: 'اعثر على الآيات التي تجمع كلماتك، ولا حاجة إلى كتابة التشكيل.',
   },
   'search.hint.phrase': {
     en: 'Find the verses that hold your words together and in order.',
@@ -105,8 +105,8 @@ export const SEARCH_MESSAGES = {
   'distribution.revelation': { en: 'Place of revelation', ar: 'مكان النزول' },
   'distribution.all': { en: 'All surahs', ar: 'كل السور' },
   'distribution.chartHint': {
-    en: 'Verses in each surah. Tap a bar to jump to them.',
-    ar: 'عدد الآيات في كل سورة. اضغط عمودًا للانتقال إليها.',
+    en: 'Tap a bar to jump to that surah’s verses.',
+    ar: 'اضغط عمود السورة للانتقال إلى آياتها.',
   },
   'distribution.narrow': { en: 'Narrow to one surah', ar: 'حصر النتائج في سورة' },
   'distribution.empty': {

@@ -37,9 +37,9 @@ export function DistributionSheet({
   const showGroup = (surah: number): void => {
     // The cap or the filter by one surah can leave a group out of the list.
     const isListed = verses.locations.some((location) => location.surah === surah);
-    if (isListed) onScrollToSurah(surah);
-    else updateFilters({ surah });
-    control.close();
+    // A closing sheet returns focus to its button, which would scroll the list back to the top.
+    if (isListed) control.closeAndRun(() => onScrollToSurah(surah));
+    else selectSurah(surah);
   };
 
   return (

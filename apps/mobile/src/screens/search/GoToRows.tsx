@@ -9,13 +9,13 @@ import { OfferRow } from './OfferRow';
 import { describeReference } from './referenceLabels';
 import { useSearchActions } from './useSearchActions';
 
-export interface GoToTargets {
+interface GoToRowsProps {
   references: readonly Reference[];
   topics: readonly Topic[];
 }
 
 /** The passages and topics that the query names. */
-export function GoToRows({ references, topics }: GoToTargets): ReactNode {
+export function GoToRows({ references, topics }: GoToRowsProps): ReactNode {
   const locale = useLocale();
   const { formatMessage, getTitle } = locale;
   const { finishSearch } = useSearchActions();

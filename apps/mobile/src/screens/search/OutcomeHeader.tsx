@@ -19,6 +19,9 @@ interface OutcomeHeaderProps {
   children: ReactNode;
 }
 
+/** A second topic would push the first result off a small screen. */
+const MAX_TOPIC_ROWS = 1;
+
 function NoFilteredVerses(): ReactNode {
   const { formatMessage } = useLocale();
   const { clearFilters } = useStores().search.getState();
@@ -37,7 +40,7 @@ function NoFilteredVerses(): ReactNode {
 export function OutcomeHeader({ request, outcome, children }: OutcomeHeaderProps): ReactNode {
   const { query } = request;
   const references = useMemo(() => findGoToTargets(query), [query]);
-  const topics = useMemo(() => findNamedTopics(query), [query]);
+  const topics = useMemo(() => findNamedTopics(query).slice(0, MAX_TOPIC_ROWS), [query]);
 
   const renderOutcome = (): ReactNode => {
     if (outcome.error) return <InvalidQueryHelp request={request} error={outcome.error} />;

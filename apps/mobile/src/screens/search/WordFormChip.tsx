@@ -31,7 +31,7 @@ export function WordFormChip({ form }: { form: WordForm }): ReactNode {
         <Text language={language} weight="semibold" color={color} className="shrink">
           {text}
         </Text>
-        <Text variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" className="ms-0.5">
           {formatNumber(occurrenceCount)}
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 import type { SearchCriteria } from '@/stores/searchStore';
 import { useStores } from '@/stores/useAppStore';
@@ -12,12 +12,16 @@ interface SearchActions {
 
 export function useSearchActions(): SearchActions {
   const stores = useStores();
+  const recordedRequest = useRef<SearchCriteria | null>(null);
 
-  const finishSearch = useCallback(() => {
+  const finishSearch = (): void => {
     Keyboard.dismiss();
-    const { query, scope, mode } = stores.search.getState().request;
-    stores.searchHistory.getState().recordSearch({ query, scope, mode });
-  }, [stores]);
+    const { request } = stores.search.getState();
+    // Every scroll gesture finishes the search, and must not write to storage again.
+    if (request === recordedRequest.current) return;
+    recordedRequest.current = request;
+    stores.searchHistory.getState().recordSearch(request);
+  };
 
   const selectSearch = (criteria: Partial<SearchCriteria>): void => {
     stores.search.getState().updateCriteria(criteria);

@@ -40,8 +40,8 @@ const HEADING_ICONS: Record<string, LucideIcon> = {
   parables: Lightbulb,
 };
 
-/** Above this system font scale, a title's longest word no longer fits half of a phone's width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+/** At a font scale of 1. In a narrower window, a title's longest word does not fit half of it. */
+const MIN_TWO_COLUMN_WIDTH = 300;
 
 export function HeadingGrid({
   onSelect,
@@ -49,8 +49,8 @@ export function HeadingGrid({
   onSelect: (heading: TopicHeading) => void;
 }): ReactNode {
   const { formatMessage, getTitle } = useLocale();
-  const { fontScale } = useWindowDimensions();
-  const cellWidth = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'w-1/2';
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width < MIN_TWO_COLUMN_WIDTH * fontScale ? 'w-full' : 'w-1/2';
 
   return (
     <View

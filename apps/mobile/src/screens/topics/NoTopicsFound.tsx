@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -10,11 +11,13 @@ import { EmptyState } from '@/ui/EmptyState';
 
 export function NoTopicsFound({ query }: { query: string }): ReactNode {
   const { formatMessage } = useLocale();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const { updateCriteria } = useStores().search.getState();
 
   const openSearch = (): void => {
     updateCriteria({ ...DEFAULT_CRITERIA, query });
-    router.navigate('/search');
+    // `router.navigate` would push a second Search screen over a Reader that is open in that tab.
+    navigation.navigate('(search)', { screen: 'search', pop: true });
   };
 
   return (

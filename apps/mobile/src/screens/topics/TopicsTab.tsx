@@ -2,6 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import type { Topic, TopicHeading } from '@mathani/content/topics';
 import { filterTopicHeadings } from '@mathani/content/topicSearch';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { SectionedList } from '@/components/SectionedList';
 import { preloadVerseTexts, usePreload } from '@/components/usePreload';
 import { useLocale } from '@/i18n/useLocale';
@@ -74,9 +75,11 @@ export function TopicsTab(): ReactNode {
           </>
         }
         ListFooterComponent={
-          <Text variant="caption" color="secondary" align="center" className="px-8 py-6">
-            {formatMessage('topics.notice')}
-          </Text>
+          <View className="px-8 py-6">
+            <Text variant="caption" color="secondary" align="center">
+              {formatMessage('topics.notice')}
+            </Text>
+          </View>
         }
       />
     </Screen>
