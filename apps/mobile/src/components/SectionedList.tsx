@@ -12,7 +12,8 @@ type ForwardedPropName =
 interface SectionedListProps<Row> extends Pick<LegendListProps<Row>, ForwardedPropName> {
   testID: string;
   listRef: RefObject<LegendListRef | null>;
-  /** Must be memoized: a new array scrolls the list to its start. */
+  /** Identifies what is listed. A new value scrolls the list to its start. */
+  dataKey: string;
   rows: readonly Row[];
   renderRow: (row: Row) => ReactNode;
   onUserScroll?: (() => void) | undefined;
@@ -26,6 +27,7 @@ const getRowKind = ({ kind }: { kind: string }): string => kind;
 export function SectionedList<Row extends { kind: string }>({
   testID,
   listRef,
+  dataKey,
   rows,
   renderRow,
   onUserScroll,
@@ -40,7 +42,7 @@ export function SectionedList<Row extends { kind: string }>({
     const list = listRef.current;
     if (list && list.getState().scroll > 0)
       void list.scrollToOffset({ offset: 0, animated: false });
-  }, [listRef, rows]);
+  }, [listRef, dataKey]);
 
   const handleUserScroll = (): void => {
     Keyboard.dismiss();
@@ -54,10 +56,12 @@ export function SectionedList<Row extends { kind: string }>({
         ref={listRef}
         style={LIST_STYLE}
         data={rows}
+        dataKey={dataKey}
         renderItem={({ item }) => renderRow(item)}
         getItemType={getRowKind}
         stickyHeaderIndices={headingIndexes}
         recycleItems
+        showImmediately
         keyboardShouldPersistTaps="handled"
         onUserScroll={handleUserScroll}
       />

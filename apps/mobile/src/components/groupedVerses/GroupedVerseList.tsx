@@ -12,7 +12,7 @@ import { ResultRow } from './ResultRow';
 
 interface GroupedVerseListProps {
   listRef: RefObject<LegendListRef | null>;
-  /** Must be memoized: a new object scrolls the list to its start. */
+  dataKey: string;
   verses: GroupedVerses;
   getHighlights?: ((verseIndex: number) => Highlights) | undefined;
   header: ReactNode;
@@ -52,6 +52,7 @@ function GroupHeading({ surah, count }: SurahCount): ReactNode {
 /** Verses under their surahs' headings, in the result language. */
 export function GroupedVerseList({
   listRef,
+  dataKey,
   verses,
   getHighlights,
   header,
@@ -80,6 +81,7 @@ export function GroupedVerseList({
     <SectionedList
       testID="result-list"
       listRef={listRef}
+      dataKey={dataKey}
       rows={rows}
       keyExtractor={getRowKey}
       renderRow={renderRow}

@@ -91,6 +91,7 @@ export function SearchTab(): ReactNode {
       />
       <GroupedVerseList
         listRef={listRef}
+        dataKey={JSON.stringify(request)}
         verses={outcome}
         getHighlights={outcome.getHighlights}
         header={header}

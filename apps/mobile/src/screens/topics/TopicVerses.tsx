@@ -22,6 +22,7 @@ export function TopicVerses({ topic }: { topic: Topic }): ReactNode {
       <TopBar title={getTitle(topic)} />
       <GroupedVerseList
         listRef={listRef}
+        dataKey={topic.id}
         verses={verses}
         estimatedHeaderHeight={ESTIMATED_HEADER_HEIGHT}
         header={

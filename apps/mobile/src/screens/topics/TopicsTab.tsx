@@ -17,6 +17,8 @@ import { TOPIC_ROW_MIN_HEIGHT, TopicRow } from './TopicRow';
 
 type IndexRow = { kind: 'heading'; entry: TopicHeading } | { kind: 'topic'; entry: Topic };
 
+const ESTIMATED_GRID_HEIGHT = 440;
+
 function listIndexRows(query: string): IndexRow[] {
   return filterTopicHeadings(query).flatMap((heading): IndexRow[] => [
     { kind: 'heading', entry: heading },
@@ -64,6 +66,8 @@ export function TopicsTab(): ReactNode {
       <SectionedList
         testID="topic-list"
         listRef={listRef}
+        dataKey={query}
+        estimatedHeaderSize={ESTIMATED_GRID_HEIGHT}
         rows={rows}
         keyExtractor={getRowKey}
         renderRow={renderRow}
