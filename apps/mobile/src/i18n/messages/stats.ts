@@ -88,8 +88,6 @@ export const STATS_MESSAGES = {
     ar: 'النقاط للحروف الآتية وحدها. والياء المتطرفة تُرسم في هذا النص بلا نقاط، فتُعدّ مع الألف المقصورة.',
   },
 
-  // Arabic has no one-letter abbreviation for a thousand, and its zeros are narrow.
-  'chart.thousands': { en: '{thousands}k', ar: '{value}' },
   'chart.surahAxis': { en: 'Surah', ar: 'سورة' },
   'chart.verseAxis': { en: 'Verse', ar: 'آية' },
   'chart.bar': {

@@ -25,14 +25,13 @@ export function ChartFrame({
   plotWidth,
   children,
 }: ChartFrameProps): ReactNode {
-  const { formatMessage, formatNumber } = useLocale();
+  const { language, formatNumber } = useLocale();
   const { rule } = usePalette();
   const gridPath = axis.ticks.map((tick) => `M0 ${getValueY(tick, axis.maximum)}h${plotWidth}`);
 
+  // Arabic has no one-letter abbreviation for a thousand, and its zeros are narrow.
   const formatTick = (value: number): string =>
-    value < 1000
-      ? formatNumber(value)
-      : formatMessage('chart.thousands', { value, thousands: value / 1000 });
+    value < 1000 || language === 'ar' ? formatNumber(value) : `${formatNumber(value / 1000)}k`;
 
   return (
     <View className="flex-row">
