@@ -87,8 +87,8 @@ export const SETTINGS_MESSAGES = {
   'about.sources': { en: 'Sources and licences', ar: 'المصادر والتراخيص' },
   'about.text.title': { en: 'Quran text', ar: 'النص القرآني' },
   'about.text.terms': {
-    en: 'Tanzil Quran Text (Uthmani, version 1.1), copyright © Tanzil Project, under Creative Commons Attribution 3.0. It is shown unchanged. You may copy and share it only verbatim, with this notice, Tanzil named as its source, and a link to tanzil.net, where updates are published.',
-    ar: 'نص القرآن الكريم بالرسم العثماني من مشروع «تنزيل» (الإصدار ١٫١)، وحقوقه محفوظة للمشروع برخصة المشاع الإبداعي CC BY 3.0، ويُعرض دون أي تغيير. يجوز نسخه ونشره حرفيًا فقط، مع هذا الإشعار وذكر المصدر ورابط موقعه الذي تُنشر فيه التحديثات.',
+    en: 'Tanzil Quran Text (Uthmani, version 1.1), copyright © 2007–2025 Tanzil Project, under Creative Commons Attribution 3.0. It is shown unchanged. You may copy and share it only verbatim, with this notice, Tanzil named as its source, and a link to tanzil.net, where updates are published.',
+    ar: 'نص القرآن الكريم بالرسم العثماني من مشروع «تنزيل» (الإصدار ١٫١)، وحقوقه محفوظة للمشروع (من ٢٠٠٧ إلى ٢٠٢٥) برخصة المشاع الإبداعي CC BY 3.0، ويُعرض دون أي تغيير. يجوز نسخه ونشره حرفيًا فقط، مع هذا الإشعار وذكر المصدر ورابط موقعه الذي تُنشر فيه التحديثات.',
   },
   'about.translation.title': { en: 'English translation', ar: 'الترجمة الإنجليزية' },
   'about.translation.terms': {
