@@ -47,10 +47,10 @@ export function Text({
   const palette = usePalette();
   const textLanguage = language ?? locale.language;
   const direction = textLanguage === 'ar' ? 'rtl' : 'ltr';
+  // react-native-web constructs an Intl.Locale for every `lang`, so the page's own is left implicit.
+  const lang = textLanguage === locale.language ? undefined : textLanguage;
   const languageProps =
-    Platform.OS === 'web'
-      ? { lang: textLanguage, dir: direction }
-      : { accessibilityLanguage: textLanguage };
+    Platform.OS === 'web' ? { lang, dir: direction } : { accessibilityLanguage: textLanguage };
   const baseStyle: TextStyle = {
     ...getInterfaceFontStyle(textLanguage, variant, weight),
     color: palette[color],
