@@ -1,6 +1,6 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LanguageContext } from '@/i18n/useLocale';
 import { useAppStore } from '@/stores/useAppStore';
@@ -17,6 +17,12 @@ export function RootLayout(): ReactNode {
   useEffect(() => {
     hideSplashScreen();
   }, []);
+
+  // The keyboard and the share sheet take their colours from the native appearance.
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 
   return (
     <LanguageContext value={language}>
