@@ -48,3 +48,10 @@ it('returns to the Read tab from a deep link', async () => {
   await pressControl('Back');
   expect(screen).toHavePathname('/');
 });
+
+it('disables Play from here for a verse whose start time is unknown', async () => {
+  const { audioSource } = await renderApp('/surah/112');
+  audioSource.getTimings = () => null;
+  await pressControl('Actions for Al-Ikhlas 112:2');
+  expect(screen.getByRole('button', { name: /Play from here/ })).toBeDisabled();
+});

@@ -173,6 +173,10 @@ export function createPlaybackActions(
     return session !== null && surah === getState().surah;
   }
 
+  function hasVerseTimings(surah: number): boolean {
+    return (isSurahOpen(surah) ? timings : audioSource.getTimings(surah)) !== null;
+  }
+
   function playFrom(location: VerseLocation): void {
     if (!isSurahOpen(location.surah)) return loadSurah(location, null);
     seekToVerse(location.verse);
@@ -217,7 +221,8 @@ export function createPlaybackActions(
       audioPlayer.setSpeed(speed);
       setState({ speed });
     },
-    canRepeat: (surah) => (isSurahOpen(surah) ? timings : audioSource.getTimings(surah)) !== null,
+    hasVerseTimings,
+    canPlayFrom: ({ surah, verse }) => verse === 1 || hasVerseTimings(surah),
     startRepeat(surah, range) {
       playFrom({ surah, verse: range.firstVerse });
       if (timings) setState({ repeat: { ...range, iteration: 1 } });

@@ -33,6 +33,8 @@ export interface PlaybackState {
 
 export interface PlaybackActions {
   playFrom: (location: VerseLocation) => void;
+  /** False when `playFrom` would start at the beginning of the surah, for lack of timings. */
+  canPlayFrom: (location: VerseLocation) => boolean;
   pause: () => void;
   /** Continues after a pause. After an error, it starts the current verse again. */
   resume: () => void;
@@ -43,7 +45,7 @@ export interface PlaybackActions {
   switchToDownload: (surah: number) => void;
   setSpeed: (speed: number) => void;
   /** False when `surah` has no timings, or its loaded file does not match them. */
-  canRepeat: (surah: number) => boolean;
+  hasVerseTimings: (surah: number) => boolean;
   /** Plays `range` from its first verse, and stops after its last iteration. */
   startRepeat: (surah: number, range: RepeatRange) => void;
   /** Lets the recitation go on past the end of the range. */

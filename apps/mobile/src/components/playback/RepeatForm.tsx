@@ -29,14 +29,14 @@ export function RepeatForm({ location, repeat, onDone }: RepeatFormProps): React
   const { surah, verse } = location;
   const { formatMessage, formatNumber } = useLocale();
   const { startRepeat, clearRepeat } = useStores().playback.getState();
-  const canRepeat = useAppStore('playback', (state) => state.canRepeat(surah));
+  const hasVerseTimings = useAppStore('playback', (state) => state.hasVerseTimings(surah));
   const [values, setValues] = useState({
     firstVerse: formatNumber(repeat?.firstVerse ?? verse),
     lastVerse: formatNumber(repeat?.lastVerse ?? verse),
     count: formatNumber(repeat?.count ?? DEFAULT_REPEAT_COUNT),
   });
 
-  if (!canRepeat) return <Text color="secondary">{formatMessage('repeat.unavailable')}</Text>;
+  if (!hasVerseTimings) return <Text color="secondary">{formatMessage('repeat.unavailable')}</Text>;
 
   const { verseCount } = getSurah(surah);
   const bounds = getRepeatBounds(values, verseCount);

@@ -26,6 +26,7 @@ export function VerseActionsSheet({ actions, displayMode }: VerseActionsSheetPro
   const { copyVerses, shareVerse } = useVerseSharing();
   const { playback } = useStores();
   if (!location) return null;
+  const canPlay = playback.getState().canPlayFrom(location);
 
   // Safari allows a clipboard write or the start of audio only inside the press handler.
   const copyVerse = (): void => {
@@ -60,7 +61,13 @@ export function VerseActionsSheet({ actions, displayMode }: VerseActionsSheetPro
         label={formatMessage('action.stats')}
         onPress={() => actionsSheet.closeAndRun(() => openVerseStats(location))}
       />
-      <MenuRow icon={Play} label={formatMessage('action.play')} onPress={playVerse} />
+      <MenuRow
+        icon={Play}
+        label={formatMessage('action.play')}
+        detail={canPlay ? undefined : formatMessage('action.noTimings')}
+        disabled={!canPlay}
+        onPress={playVerse}
+      />
       <VerseTopics
         location={location}
         onSelect={(topicId) => actionsSheet.closeAndRun(() => openTopic(topicId))}

@@ -27,5 +27,9 @@ export const READING_MESSAGES = {
   'action.similar': { en: 'Similar verses', ar: 'الآيات المتشابهة' },
   'action.stats': { en: 'Stats', ar: 'الإحصاء' },
   'action.play': { en: 'Play from here', ar: 'التلاوة من هنا' },
+  'action.noTimings': {
+    en: 'No verse timings for this surah',
+    ar: 'لا يتوفر توقيت لآيات هذه السورة',
+  },
   'action.topics': { en: 'Topics of this verse', ar: 'مواضيع هذه الآية' },
 } satisfies MessageCatalog;

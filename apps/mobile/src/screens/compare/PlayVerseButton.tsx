@@ -16,6 +16,7 @@ export function PlayVerseButton({ location }: { location: VerseLocation }): Reac
       surah === location.surah &&
       verse === location.verse,
   );
+  const canPlay = useAppStore('playback', (state) => state.canPlayFrom(location));
   const title = formatVerseTitle(location);
 
   return (
@@ -24,6 +25,7 @@ export function PlayVerseButton({ location }: { location: VerseLocation }): Reac
       size={20}
       color="accent"
       label={formatMessage(isActive ? 'compare.pause' : 'compare.play', { title })}
+      disabled={!canPlay}
       onPress={isActive ? pause : () => playFrom(location)}
     />
   );

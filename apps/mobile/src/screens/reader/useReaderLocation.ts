@@ -2,7 +2,7 @@ import { formatVerseId, type VerseLocation } from '@mathani/quran';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
-interface ReaderLocation {
+interface ReaderCursor {
   /** Changes whenever the list must start again at the route's verse. */
   listKey: string;
   currentVerse: number;
@@ -15,7 +15,7 @@ interface ReaderNavigation {
 }
 
 /** Moves the Reader by updating its route in place, so the stack holds one Reader entry. */
-export function useReaderLocation(routeLocation: VerseLocation): ReaderLocation {
+export function useReaderLocation(routeLocation: VerseLocation): ReaderCursor {
   const navigation = useNavigation<ReaderNavigation>();
   const [reopenCount, setReopenCount] = useState(0);
   const [currentVerse, setCurrentVerse] = useState(routeLocation.verse);
