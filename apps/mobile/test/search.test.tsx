@@ -35,6 +35,13 @@ it('keeps the query after Back from the Reader', async () => {
   expect(getQueryField()).toHaveDisplayValue('weakest');
 });
 
+it('opens a row that stayed listed while the query changed', async () => {
+  await renderSearch('weakes');
+  await enterQuery('weakest');
+  await pressControl('Open Al-Ankabut 29:41');
+  expect(screen).toHavePathname('/surah/29');
+});
+
 it('rejects a verse that is out of range', async () => {
   await renderSearch('2:300');
   await pressControl('Reference', 'radio');
