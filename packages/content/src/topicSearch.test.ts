@@ -53,7 +53,7 @@ describe('findNamedTopics', () => {
     ['mercy of allah', 'رحمة'],
     ['badr', 'غزوة'],
     ['محمد', 'محمد'],
-    ['knowledge', 'العلم'],
+    ['knowledge', 'علم'],
     ['the sun', 'الشمس'],
   ])('offers for %s first a topic that starts with %s', (query, expected) => {
     expect(findNamedTopics(query)[0].titleAr.split(' ')[0]).toBe(expected);

@@ -20,9 +20,6 @@ const EPITHET =
 /** Shared evenly among a title's names. */
 const TITLE_WEIGHT = 100;
 
-/** Ranks "Knowledge and learning" before "The knowledge of Allah". */
-const EPITHET_PENALTY = 20;
-
 /** A title's first name says more about its subject than a later one. */
 const FIRST_NAME_BONUS = 100;
 
@@ -46,12 +43,9 @@ function listNameWeights(title: string): [key: string, weight: number][] {
 }
 
 export function createTitleKeys(titles: readonly string[]): TitleKeys {
-  const nameWeights = titles.flatMap((title) => [
-    ...listNameWeights(title.replace(EPITHET, '$1')).map(
-      ([key, weight]) => [key, weight - EPITHET_PENALTY] as const,
-    ),
-    ...listNameWeights(title),
-  ]);
+  const nameWeights = titles
+    .flatMap((title) => [title, title.replace(EPITHET, '$1')])
+    .flatMap(listNameWeights);
   return {
     textKeys: encodeTextKeys(titles.join(' ')),
     nameWeights: Object.fromEntries(nameWeights),
