@@ -1,11 +1,13 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useLayoutEffect, useMemo, type ReactNode, type RefObject } from 'react';
-import { Keyboard, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
+import { LIST_KEYBOARD_PROPS } from './listKeyboardProps';
 
 type ForwardedPropName =
   | 'keyExtractor'
   | 'estimatedItemSize'
   | 'estimatedHeaderSize'
+  | 'onUserScroll'
   | 'ListHeaderComponent'
   | 'ListFooterComponent';
 
@@ -16,7 +18,6 @@ interface SectionedListProps<Row> extends Pick<LegendListProps<Row>, ForwardedPr
   dataKey: string;
   rows: readonly Row[];
   renderRow: (row: Row) => ReactNode;
-  onUserScroll?: (() => void) | undefined;
 }
 
 const LIST_STYLE: ViewStyle = { flex: 1 };
@@ -30,7 +31,6 @@ export function SectionedList<Row extends { kind: string }>({
   dataKey,
   rows,
   renderRow,
-  onUserScroll,
   ...props
 }: SectionedListProps<Row>): ReactNode {
   const headingIndexes = useMemo(
@@ -44,15 +44,11 @@ export function SectionedList<Row extends { kind: string }>({
       void list.scrollToOffset({ offset: 0, animated: false });
   }, [listRef, dataKey]);
 
-  const handleUserScroll = (): void => {
-    Keyboard.dismiss();
-    onUserScroll?.();
-  };
-
   return (
     <View testID={testID} className="flex-1">
       <LegendList
         {...props}
+        {...LIST_KEYBOARD_PROPS}
         ref={listRef}
         style={LIST_STYLE}
         data={rows}
@@ -62,8 +58,6 @@ export function SectionedList<Row extends { kind: string }>({
         stickyHeaderIndices={headingIndexes}
         recycleItems
         showImmediately
-        keyboardShouldPersistTaps="handled"
-        onUserScroll={handleUserScroll}
       />
     </View>
   );

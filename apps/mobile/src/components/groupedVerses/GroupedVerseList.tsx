@@ -87,7 +87,7 @@ export function GroupedVerseList({
       renderRow={renderRow}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       estimatedHeaderSize={estimatedHeaderHeight}
-      onUserScroll={onInteraction}
+      onUserScroll={() => onInteraction?.()}
       ListHeaderComponent={<View className="px-gutter">{header}</View>}
       ListFooterComponent={<View className="px-gutter pb-3">{footer}</View>}
     />
