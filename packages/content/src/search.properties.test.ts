@@ -13,13 +13,13 @@ const tokenizedTexts = tokenizeSources(sources);
 /** Every form of a verse with the word offsets and the token that it covers. */
 function listOccurrences(tokens) {
   let offset = 0;
-  return tokens.flatMap(({ words, joinedForm }, tokenIndex) => {
-    const start = offset;
-    const occurrences = words.map((form) => ({ form, tokenIndex, start: offset, end: ++offset }));
-    return joinedForm
-      ? [...occurrences, { form: joinedForm, tokenIndex, start, end: offset }]
-      : occurrences;
-  });
+  return tokens.flatMap(({ words, joinedForms }, tokenIndex) => [
+    ...joinedForms.map((form) => {
+      const start = offset + form.wordIndex;
+      return { form, tokenIndex, start, end: start + form.wordCount };
+    }),
+    ...words.map((form) => ({ form, tokenIndex, start: offset, end: ++offset })),
+  ]);
 }
 
 function createFormPredicate(word, allowsParticles, allowsSuffix) {

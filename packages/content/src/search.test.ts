@@ -118,6 +118,20 @@ describe.each(MODES)('in %s mode', (mode) => {
   });
 });
 
+describe('a word that the translation breaks with a space', () => {
+  it.each([
+    ["Allah's", "Allah 's"],
+    ['whitehaired', 'white- haired'],
+    ['alharam', 'al- Haram'],
+    ['Khidhr', 'Khidh r'],
+    ['al-Khidhr said', 'Khidh r said'],
+  ])('is found as %s', (query, shownText) => {
+    const expected = findVerseIds(shownText, { mode: 'phrase', wholeWords: true });
+    expect(expected).not.toEqual([]);
+    expect(findVerseIds(query, { mode: 'phrase' })).toEqual(expected);
+  });
+});
+
 describe('false hits', () => {
   it.each([
     ['تاب', 'كتاب', '7:2'],

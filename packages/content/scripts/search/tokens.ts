@@ -4,6 +4,7 @@ import {
   SpellingTier,
   type IndexedForm,
   type IndexedToken,
+  type JoinedForm,
   type TextLanguage,
 } from '@mathani/quran/search';
 import type { Sources } from '../sources';
@@ -16,28 +17,35 @@ const JOINED_PARTICLE = /^.*?\u0670\u0653?/;
 /** A shorter prefix of a joined form is usually another word: يأمر is not the start of يا مريم. */
 const MIN_LAST_WORD_PREFIX_LENGTH = 3;
 
-function createJoinedToken(
+/** The translation has a stray space inside some words: "al- Haram", "Allah 's", "al-Khidh r". */
+const BROKEN_WORD_START = /[a-z]-$/;
+const BROKEN_WORD_END = /^(?:'s|r)\W*$/;
+
+function createJoinedForm(
   words: IndexedForm[],
+  wordIndex: number,
   { keys }: IndexedForm,
   separator: string,
-): IndexedToken {
+): JoinedForm {
   const lastWordLength = getElement(words, words.length - 1).text.length;
   const optionalLength = Math.max(0, lastWordLength - MIN_LAST_WORD_PREFIX_LENGTH);
   return {
-    words,
-    joinedForm: {
-      text: words.map(({ text }) => text).join(separator),
-      keys: keys.map((formKey) => ({
-        ...formKey,
-        minPrefixLength: Math.max(1, formKey.key.length - optionalLength),
-      })),
-    },
+    text: words.map(({ text }) => text).join(separator),
+    keys: keys.map((formKey) => ({
+      ...formKey,
+      minPrefixLength: Math.max(1, formKey.key.length - optionalLength),
+    })),
+    wordIndex,
+    wordCount: words.length,
   };
 }
 
 function createArabicToken({ mushafToken, everydayWords }: AlignedToken): IndexedToken {
   if (everydayWords.length < 2) {
-    return { words: everydayWords.map((word) => createArabicForm(word, mushafToken)) };
+    return {
+      words: everydayWords.map((word) => createArabicForm(word, mushafToken)),
+      joinedForms: [],
+    };
   }
   const words = everydayWords.map((word, index) => {
     const hasMushafSpelling = index > 0 && !isIrregularJoin(mushafToken);
@@ -46,7 +54,8 @@ function createArabicToken({ mushafToken, everydayWords }: AlignedToken): Indexe
       hasMushafSpelling ? mushafToken.replace(JOINED_PARTICLE, '') : word,
     );
   });
-  return createJoinedToken(words, createArabicForm(everydayWords.join(''), mushafToken), ' ');
+  const form = createArabicForm(everydayWords.join(''), mushafToken);
+  return { words, joinedForms: [createJoinedForm(words, 0, form, ' ')] };
 }
 
 function createEnglishForm(word: string): IndexedForm {
@@ -56,12 +65,22 @@ function createEnglishForm(word: string): IndexedForm {
   };
 }
 
-function createEnglishToken(token: string): IndexedToken {
-  const parts = extractWords(token);
-  const words = parts.map(createEnglishForm);
-  return words.length < 2
-    ? { words }
-    : createJoinedToken(words, createEnglishForm(parts.join('')), '-');
+function createEnglishToken(token: string, tokenIndex: number, tokens: string[]): IndexedToken {
+  const nextToken = tokens[tokenIndex + 1] ?? '';
+  const hasBrokenEnd = BROKEN_WORD_END.test(nextToken);
+  const ownParts = extractWords(token);
+  const parts =
+    hasBrokenEnd || BROKEN_WORD_START.test(token)
+      ? [...ownParts, ...extractWords(nextToken)]
+      : ownParts;
+  const joinParts = (wordIndex: number, separator: string): JoinedForm => {
+    const joinedParts = parts.slice(wordIndex);
+    const form = createEnglishForm(joinedParts.join(''));
+    return createJoinedForm(joinedParts.map(createEnglishForm), wordIndex, form, separator);
+  };
+  const joinedForms = parts.length > 1 ? [joinParts(0, hasBrokenEnd ? '' : '-')] : [];
+  if (hasBrokenEnd && ownParts.length > 1) joinedForms.push(joinParts(ownParts.length - 1, ''));
+  return { words: ownParts.map(createEnglishForm), joinedForms };
 }
 
 /** For each language, the tokens of each verse with their index keys. */

@@ -34,6 +34,7 @@ export const GLOSSARY: Readonly<Record<string, string>> = {
   'mohammed, mohammad, mohamed': 'Muhammad, محمد',
   'maryam, miriam': 'Mary, مريم',
   'masih, christ': 'Messiah, المسيح',
+  'khidr, khizr': 'al-Khidhr',
   uzayr: 'Ezra, عزير',
   talut: 'Saul, طالوت',
   jalut: 'Goliath, جالوت',

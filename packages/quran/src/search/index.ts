@@ -2,7 +2,13 @@ export type { ClosestVerse } from './closestVerses';
 export { createQueryContext, type QueryContext, type SearchSources } from './context';
 export { foldDistinct, foldWord, removeHamzas } from './folding';
 export { findSearchHelp, type SearchAlternative, type SearchHelp, type Suggestion } from './help';
-export { buildIndex, type FormKey, type IndexedForm, type IndexedToken } from './indexBuilder';
+export {
+  buildIndex,
+  type FormKey,
+  type IndexedForm,
+  type IndexedToken,
+  type JoinedForm,
+} from './indexBuilder';
 export { SpellingTier, type EncodedIndex } from './indexFormat';
 export { listStems } from './particles';
 export { findVerses, RESULT_ROW_LIMIT, runSearch } from './search';

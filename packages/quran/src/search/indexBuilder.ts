@@ -12,12 +12,18 @@ export interface IndexedForm {
   keys: FormKey[];
 }
 
+/** Consecutive words written as one. They may run on into the next token. */
+export interface JoinedForm extends IndexedForm {
+  /** The index in its token's `words` at which it starts. */
+  wordIndex: number;
+  wordCount: number;
+}
+
 /** One token of the shown text. */
 export interface IndexedToken {
   /** None for a symbol, and several for يا joined to a name or for a hyphenated word. */
   words: IndexedForm[];
-  /** All of `words` written as one, where there are several. */
-  joinedForm?: IndexedForm;
+  joinedForms: JoinedForm[];
 }
 
 interface FormOccurrences extends IndexedForm {
@@ -62,9 +68,10 @@ export function buildIndex(
 
   verses.forEach((tokens, verseIndex) => {
     let position = verseIndex * POSITIONS_PER_VERSE;
-    for (const { words, joinedForm } of tokens) {
+    for (const { words, joinedForms } of tokens) {
       if (words.length === 0) positionsAfterSymbols.push(position);
-      if (joinedForm) addOccurrence(joinedForm, position, words.length);
+      for (const form of joinedForms)
+        addOccurrence(form, position + form.wordIndex, form.wordCount);
       words.forEach((word, wordIndex) => {
         if (wordIndex > 0) positionsInsideTokens.push(position);
         addOccurrence(word, position++, 1);
