@@ -48,9 +48,11 @@ export function Text({
   const textLanguage = language ?? locale.language;
   const direction = textLanguage === 'ar' ? 'rtl' : 'ltr';
   // react-native-web constructs an Intl.Locale for every `lang`, so the page's own is left implicit.
-  const lang = textLanguage === locale.language ? undefined : textLanguage;
+  const langProp = textLanguage !== locale.language && { lang: textLanguage };
   const languageProps =
-    Platform.OS === 'web' ? { lang, dir: direction } : { accessibilityLanguage: textLanguage };
+    Platform.OS === 'web'
+      ? { ...langProp, dir: direction }
+      : { accessibilityLanguage: textLanguage };
   const baseStyle: TextStyle = {
     ...getInterfaceFontStyle(textLanguage, variant, weight),
     color: palette[color],
