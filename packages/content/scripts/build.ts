@@ -1,18 +1,21 @@
-// Runs every module in steps/. Each step reads the sources and writes its own generated files.
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
-import { readSources, type Sources } from './sources';
-
-interface StepModule {
-  runStep: (sources: Sources) => void | Promise<void>;
-}
+import { readSources } from './sources';
+import { writeCounts } from './steps/counts';
+import { writeDivisions } from './steps/divisions';
+import { writeSearchIndexes } from './steps/search';
+import { writeSimilarityTables } from './steps/similar';
+import { writeTexts } from './steps/text';
+import { writeTimings } from './steps/timings';
+import { writeTopics } from './steps/topics';
 
 async function buildContent(): Promise<void> {
   const sources = readSources();
-  for (const fileName of readdirSync(path.join(__dirname, 'steps'))) {
-    const { runStep } = (await import(`./steps/${fileName}`)) as StepModule;
-    await runStep(sources);
-  }
+  writeTexts(sources);
+  writeCounts(sources);
+  await writeDivisions();
+  writeSearchIndexes(sources);
+  writeTopics(sources);
+  writeTimings(sources);
+  writeSimilarityTables(sources);
 }
 
 void buildContent();

@@ -3,7 +3,7 @@ import type { CountColumns } from '../../src/counts';
 import { writeGeneratedJson } from '../output';
 import type { Sources } from '../sources';
 
-export function runStep({ mushafTexts }: Sources): void {
+export function writeCounts({ mushafTexts }: Sources): void {
   const counts = mushafTexts.map(countText);
   writeGeneratedJson('counts', {
     wordCount: counts.map(({ wordCount }) => wordCount),

@@ -1,7 +1,7 @@
 import type { Divisions } from '../../src/divisions';
 import { writeGeneratedJson } from '../output';
 
-export async function runStep(): Promise<void> {
+export async function writeDivisions(): Promise<void> {
   // quran-meta is published as an ES module only.
   const { getAyahMeta, meta } = await import('quran-meta/hafs');
   const verseIndexes = Array.from({ length: meta.numAyahs }, (_, verseIndex) => verseIndex);

@@ -17,7 +17,7 @@ function buildPairTable(pairs: readonly SimilarPair[]): PairTable {
   return table;
 }
 
-export function runStep({ surahs, mushafTexts }: Sources): void {
+export function writeSimilarityTables({ surahs, mushafTexts }: Sources): void {
   const pairs = findSimilarPairs(mushafTexts);
   const passages = findPassages({
     texts: mushafTexts,

@@ -1,7 +1,7 @@
 import { writeGeneratedJson } from '../output';
 import type { Sources } from '../sources';
 
-export function runStep({ surahs, mushafTexts, englishTexts }: Sources): void {
+export function writeTexts({ surahs, mushafTexts, englishTexts }: Sources): void {
   writeGeneratedJson('surahs', surahs);
   writeGeneratedJson('text-ar', mushafTexts);
   writeGeneratedJson('text-en', englishTexts);

@@ -3,6 +3,6 @@ import { writeGeneratedJson } from '../output';
 import type { Sources } from '../sources';
 import { readTimingTable, TABLE_PATH } from '../timings/table';
 
-export function runStep({ surahs }: Sources): void {
+export function writeTimings({ surahs }: Sources): void {
   writeGeneratedJson('timings', existsSync(TABLE_PATH) ? readTimingTable(TABLE_PATH, surahs) : {});
 }
