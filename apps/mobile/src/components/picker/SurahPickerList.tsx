@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useLocale } from '@/i18n/useLocale';
 import { EmptyState } from '@/ui/EmptyState';
 import { QueryField } from '@/ui/QueryField';
+import { LIST_KEYBOARD_PROPS } from '../listKeyboardProps';
 import { NUMBERED_ROW_MIN_HEIGHT } from '../NumberedRow';
 import { SurahRow } from '../SurahRow';
 
@@ -35,7 +36,7 @@ export function SurahPickerList({ onSelect }: { onSelect: (surah: number) => voi
         renderItem={({ item }) => <SurahRow surah={item} onPress={() => onSelect(item.number)} />}
         estimatedItemSize={NUMBERED_ROW_MIN_HEIGHT}
         recycleItems
-        keyboardShouldPersistTaps="handled"
+        {...LIST_KEYBOARD_PROPS}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}

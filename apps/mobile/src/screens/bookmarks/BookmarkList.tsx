@@ -4,6 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { LIST_KEYBOARD_PROPS } from '@/components/listKeyboardProps';
 import { useLocale } from '@/i18n/useLocale';
 import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
@@ -65,8 +66,7 @@ export function BookmarkList({ items, transfer, ...cardActions }: BookmarkListPr
         renderItem={({ item }) => <BookmarkCard item={item} {...cardActions} />}
         estimatedItemSize={ESTIMATED_CARD_HEIGHT}
         recycleItems
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        {...LIST_KEYBOARD_PROPS}
         ListHeaderComponent={toolbar}
         ListEmptyComponent={
           <EmptyState
