@@ -1,6 +1,6 @@
 import type { SurahMetric } from '@mathani/content/stats';
 import type { VerseLocation } from '@mathani/quran';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useLocale } from '@/i18n/useLocale';
 import { Selector } from '@/ui/Selector';
 import { SURAH_METRICS, VERSE_METRICS } from './metrics';
@@ -29,6 +29,9 @@ export function StatsCharts({
   const isQuran = level === 'quran';
   const verseMetric = selectedMetric === 'verseCount' ? 'wordCount' : selectedMetric;
   const metric = isQuran ? selectedMetric : verseMetric;
+
+  // At the surah level the bar chart starts below the fold, so it renders after the first paint.
+  const isLevelPainted = useDeferredValue(level) === level;
 
   // A new key remounts the chart, which scrolls it to the surah.
   const surahChart = (
@@ -61,7 +64,7 @@ export function StatsCharts({
         width={width}
         onChangeLocation={onChangeLocation}
       />
-      {level === 'surah' && surahChart}
+      {level === 'surah' && isLevelPainted && surahChart}
     </>
   );
 }

@@ -65,8 +65,8 @@ function NonEmptyBarChart({
   const scrollByPages = (pageCount: number): void =>
     scrollToIndex(startIndex + pageCount * pageSize);
 
-  // The first paint needs only the visible columns.
-  const overscanCount = useDeferredValue(OVERSCAN_COUNT, 0);
+  // The first paint of new values needs only the visible columns.
+  const overscanCount = useDeferredValue(values, []) === values ? OVERSCAN_COUNT : 0;
   const firstMountedIndex = Math.max(0, startIndex - overscanCount);
   const visibleBars = bars.slice(startIndex, endIndex);
   const axis = createValueAxis(visibleBars.map(({ value }) => value));
