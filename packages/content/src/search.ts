@@ -45,4 +45,6 @@ export function prepareSearch(): void {
   const { nameAr, nameEn } = getSurah(1);
   findGoToTargets(nameEn);
   getSearchHelp({ query: `${nameEn} ${nameAr}`, scope: 'both', mode: 'words' });
+  // The commonest two-letter prefixes have the most postings to decode.
+  for (const query of ['ال', 'th']) searchQuran({ query, scope: 'both', mode: 'words' });
 }
