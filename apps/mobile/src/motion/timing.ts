@@ -3,9 +3,6 @@ import { Easing, ReduceMotion, type WithTimingConfig } from 'react-native-reanim
 export const SHEET_ENTER_MS = 220;
 export const SHEET_EXIT_MS = 180;
 
-/** For opacity and colour, which animate even when the system asks for reduced motion. */
-export const FADE_TIMING: WithTimingConfig = { duration: 180, reduceMotion: ReduceMotion.Never };
-
 /** For movement, which completes at once when the system asks for reduced motion. */
 export const MOVE_TIMING: WithTimingConfig = {
   duration: 320,

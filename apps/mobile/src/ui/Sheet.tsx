@@ -24,6 +24,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const isMotionReduced = useReducedMotion();
   const frame = useSafeAreaFrame();
+  if (control.openCount === 0) return null;
+
   // On iOS, `onModalHide` fires before the native view controller is dismissed.
   const closedEvent = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
   const forwardedProps = { [closedEvent]: control.handleClosed, easing: 'ease-out' };

@@ -1,6 +1,6 @@
 import type { DisplayMode, VerseLocation } from '@mathani/quran';
 import { useRef, useState, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 import { BookmarkSheet } from '@/components/bookmarks/BookmarkSheet';
 import { VersePickerSheet } from '@/components/picker/VersePickerSheet';
 import { PlayBar } from '@/components/playback/PlayBar';
@@ -31,7 +31,6 @@ export function Reader({ routeLocation, initialDisplayMode }: ReaderProps): Reac
   const { listKey, currentVerse, setCurrentVerse, openLocation } = useReaderLocation(routeLocation);
   const [displayMode, setDisplayMode] = useState(initialDisplayMode);
   const [isHeadingVisible, setIsHeadingVisible] = useState(routeLocation.verse === 1);
-  const [viewportHeight, setViewportHeight] = useState(0);
   const scrollerRef = useRef<VerseScroller>(null);
   const goToSheet = useSheet();
   const verseActions = useVerseActions();
@@ -51,11 +50,6 @@ export function Reader({ routeLocation, initialDisplayMode }: ReaderProps): Reac
 
   const selectVerse = (verse: number): void => scrollerRef.current?.animateToVerse(verse);
 
-  const measureViewport = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    // A screen that the browser has hidden reports a height of 0.
-    if (layout.height > 0) setViewportHeight(layout.height);
-  };
-
   return (
     <Screen footer={<PlayBar location={currentLocation} onSelectVerse={selectVerse} />}>
       <KeepAwake />
@@ -66,23 +60,20 @@ export function Reader({ routeLocation, initialDisplayMode }: ReaderProps): Reac
         onDisplayModeChange={setDisplayMode}
         onGoToVerse={goToSheet.open}
       />
-      <View className="flex-1 overflow-hidden" onLayout={measureViewport}>
+      <View className="flex-1 overflow-hidden">
         <SurahSwipe surah={surah} onOpenSurah={openSurah}>
-          {viewportHeight > 0 && (
-            <VerseList
-              key={listKey}
-              ref={scrollerRef}
-              initialLocation={routeLocation}
-              currentVerse={currentVerse}
-              displayMode={displayMode}
-              viewportHeight={viewportHeight}
-              onVerseChange={setCurrentVerse}
-              onHeadingVisibilityChange={setIsHeadingVisible}
-              onOpenSurah={openSurah}
-              onOpenActions={verseActions.openActions}
-              onOpenBookmark={verseActions.bookmarkSheet.openBookmark}
-            />
-          )}
+          <VerseList
+            key={listKey}
+            ref={scrollerRef}
+            initialLocation={routeLocation}
+            currentVerse={currentVerse}
+            displayMode={displayMode}
+            onVerseChange={setCurrentVerse}
+            onHeadingVisibilityChange={setIsHeadingVisible}
+            onOpenSurah={openSurah}
+            onOpenActions={verseActions.openActions}
+            onOpenBookmark={verseActions.bookmarkSheet.openBookmark}
+          />
         </SurahSwipe>
       </View>
       <VersePickerSheet

@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 import { BackButton } from '@/components/BackButton';
 import { useDisplayOptions } from '@/components/useDisplayOptions';
 import { useLocale } from '@/i18n/useLocale';
-import { useFadeStyle } from '@/motion/useFadeStyle';
+import { getFadeStyle } from '@/motion/fade';
 import { Icon } from '@/ui/Icon';
 import { Selector } from '@/ui/Selector';
 import { Text } from '@/ui/Text';
@@ -32,7 +32,7 @@ export function ReaderBar({
 }: ReaderBarProps): ReactNode {
   const { formatMessage, getSurahName } = useLocale();
   const { width } = useWindowDimensions();
-  const nameStyle = useFadeStyle(isNameVisible);
+  const nameStyle = getFadeStyle(isNameVisible);
   const shortLabels = { ar: 'ع', en: 'En', both: formatMessage('reader.bothShort') };
   const options = useDisplayOptions().map((option) => ({
     ...option,

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { VerseBody } from '@/components/VerseBody';
-import { useFadeStyle } from '@/motion/useFadeStyle';
+import { getFadeStyle } from '@/motion/fade';
 import { VerseCardHeader } from './VerseCardHeader';
 import type { VerseScroller } from './verseScroller';
 
@@ -30,7 +30,7 @@ export const VerseCard = memo(function VerseCard({
   ...headerProps
 }: VerseCardProps): ReactNode {
   const location = { surah, verse };
-  const highlightStyle = useFadeStyle(isHighlighted);
+  const highlightStyle = getFadeStyle(isHighlighted);
 
   const recordTextExtent = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     scroller.textExtents.set(verse, { top: layout.y, height: layout.height });

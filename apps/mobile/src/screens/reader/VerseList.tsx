@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { getSurah } from '@mathani/content';
+import { getSurah, getVerse } from '@mathani/content';
 import { listNumbersUpTo, type DisplayMode, type VerseLocation } from '@mathani/quran';
 import {
   useImperativeHandle,
@@ -37,17 +37,17 @@ interface VerseListProps extends VerseCardActions {
   initialLocation: VerseLocation;
   currentVerse: number;
   displayMode: DisplayMode;
-  viewportHeight: number;
   onVerseChange: (verse: number) => void;
   onHeadingVisibilityChange: (isVisible: boolean) => void;
   onOpenSurah: (surah: number) => void;
 }
 
+/** The least height that the top bar, the play bar and the tab bar take from the window. */
+const MIN_BARS_HEIGHT_PX = 216;
 /** Half the height of the shortest card, by which the first and last verse overlap the centre. */
 const CENTER_OVERLAP_PX = 40;
 /** The distance from the surah's name to the bottom of its heading. */
 const HEADING_NAME_INSET_PX = 120;
-const ESTIMATED_ROW_HEIGHT = 320;
 const CONTENT_STYLE = { gap: ROW_GAP_PX };
 // Without this, a touch browser takes horizontal pans before the surah swipe sees them.
 const LIST_STYLE = Platform.select({
@@ -55,12 +55,16 @@ const LIST_STYLE = Platform.select({
   default: { flex: 1 },
 });
 
+/** A linear fit at the default settings. A close estimate keeps off-screen rows out of the first render. */
+function estimateRowHeight(location: VerseLocation): number {
+  return 130 + 18 * getVerse(location).wordCount;
+}
+
 export function VerseList({
   ref,
   initialLocation,
   currentVerse,
   displayMode,
-  viewportHeight,
   onVerseChange,
   onHeadingVisibilityChange,
   onOpenSurah,
@@ -68,7 +72,7 @@ export function VerseList({
 }: VerseListProps): ReactNode {
   const { surah, verse: initialVerse } = initialLocation;
   const fontSize = useAppStore('settings', (state) => state.fontSize);
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const animatedScroll = useAnimatedScroll();
   const [scroller] = useState(() =>
     createVerseScroller({ initialVerse, animatedScroll, onVerseChange }),
@@ -79,13 +83,14 @@ export function VerseList({
   );
   const highlightedVerse = isVerseUnknown ? null : (recitedVerse ?? currentVerse);
   const verseNumbers = useMemo(() => listNumbersUpTo(getSurah(surah).verseCount), [surah]);
-  const edgeStyle = { minHeight: viewportHeight / 2 - CENTER_OVERLAP_PX };
+  // The header and footer leave room for the first and last verse to reach the centre.
+  const edgeStyle = { minHeight: (height - MIN_BARS_HEIGHT_PX) / 2 - CENTER_OVERLAP_PX };
 
   useImperativeHandle(ref, () => scroller, [scroller]);
 
   useLayoutEffect(() => {
     scroller.centerVerse();
-  }, [scroller, displayMode, fontSize, fontScale, width, viewportHeight]);
+  }, [scroller, displayMode, fontSize, fontScale, width, height]);
 
   const reportHeadingVisibility = (offset: number): void =>
     onHeadingVisibilityChange(offset < scroller.getHeaderHeight() - HEADING_NAME_INSET_PX);
@@ -112,6 +117,7 @@ export function VerseList({
       ref={scroller.viewportRef}
       testID="verse-list"
       className="flex-1"
+      onLayout={scroller.handleViewportResize}
       onTouchStart={() => controller.setContact('touch', true)}
       onTouchEnd={() => controller.setContact('touch', false)}
       onTouchCancel={() => controller.setContact('touch', false)}
@@ -137,7 +143,7 @@ export function VerseList({
           />
         )}
         recycleItems={false}
-        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        estimatedItemSize={estimateRowHeight(initialLocation)}
         initialScrollIndex={getScrollTarget(initialVerse)}
         onReady={handleReady}
         onScroll={handleScroll}

@@ -21,6 +21,7 @@ export interface VerseScroller {
   getHeaderHeight: () => number;
   handleReady: () => void;
   handleScroll: (offset: number) => void;
+  handleViewportResize: () => void;
   handleHeaderResize: (height: number) => void;
   handleRowResize: (rowIndex: number) => void;
 }
@@ -100,6 +101,10 @@ export function createVerseScroller({
     if (await trackScroll(scroll)) await correctOffset();
   }
 
+  function restoreAnchor(): void {
+    if (isAnchored) void centerVerse();
+  }
+
   async function animateToVerse(verse: number, progress = 0): Promise<void> {
     const state = isReady ? listRef.current?.getState() : undefined;
     const heightWithGap = state?.sizeAtIndex(verse - 1);
@@ -139,7 +144,7 @@ export function createVerseScroller({
     getHeaderHeight: () => headerHeight,
     handleReady() {
       isReady = true;
-      if (isAnchored) void centerVerse();
+      restoreAnchor();
     },
     handleScroll(offset) {
       if (!listRef.current || !isReady || activeScroll) return;
@@ -149,12 +154,13 @@ export function createVerseScroller({
       if (verse !== currentVerse) isAnchored = false;
       setCurrentVerse(verse);
     },
+    handleViewportResize: restoreAnchor,
     handleHeaderResize(height) {
       headerHeight = height;
-      if (isAnchored) void centerVerse();
+      restoreAnchor();
     },
     handleRowResize(rowIndex) {
-      if (isAnchored && rowIndex < currentVerse) void centerVerse();
+      if (rowIndex < currentVerse) restoreAnchor();
     },
   };
 }
