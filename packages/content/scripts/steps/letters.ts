@@ -3,7 +3,7 @@ import { writeGeneratedJson } from '../output';
 import type { Sources } from '../sources';
 
 /** Writes one letter tally for each surah. */
-export function runStep({ surahs, mushafTexts }: Sources): void {
+export function writeLetterCounts({ surahs, mushafTexts }: Sources): void {
   const remainingTexts = [...mushafTexts];
   writeGeneratedJson(
     'letters',
