@@ -5,7 +5,7 @@ import {
   type TransferRequest,
 } from '@/services/audio';
 
-export const FAKE_FILE_BYTES = 2_000_000;
+const FAKE_FILE_BYTES = 2_000_000;
 
 /** Every behavior but 'resolve' and 'html' stops halfway. 'delay' waits for `finishTransfer`. */
 type TransferBehavior = 'resolve' | 'delay' | 'throw' | 'html' | 'storageFull';

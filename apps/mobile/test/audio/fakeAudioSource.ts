@@ -1,7 +1,7 @@
 import { getSurah } from '@mathani/content';
 import { getRemoteKey, type AudioSource } from '@/services/audio';
 
-export const OPENING_MS = 2_000;
+const OPENING_MS = 2_000;
 export const VERSE_MS = 4_000;
 
 export function getFakeVerseStart(verse: number) {

@@ -1,2 +1,2 @@
-export { createReferenceResolver, type ReferenceResolver } from './resolver';
+export { createReferenceResolver } from './resolver';
 export type * from './types';

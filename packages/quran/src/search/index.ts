@@ -1,7 +1,6 @@
-export type { ClosestVerse } from './closestVerses';
-export { createQueryContext, type QueryContext, type SearchSources } from './context';
+export { createQueryContext, type QueryContext } from './context';
 export { foldDistinct, foldWord, removeHamzas } from './folding';
-export { findSearchHelp, type SearchAlternative, type SearchHelp, type Suggestion } from './help';
+export { findSearchHelp, type SearchAlternative, type SearchHelp } from './help';
 export {
   buildIndex,
   type FormKey,
@@ -12,7 +11,6 @@ export {
 export { SpellingTier, type EncodedIndex } from './indexFormat';
 export { listStems } from './particles';
 export { findVerses, RESULT_ROW_LIMIT, runSearch } from './search';
-export { createTextMatcher } from './textMatcher';
 export { createNameScorer, createTitleKeys, createTitleMatcher, type TitleKeys } from './titles';
 export type * from './types';
 export { listWordForms, type WordForm, type WordFormAnalysis } from './wordForms';

@@ -20,7 +20,7 @@ export function getSpanVerse(span: number): number {
 }
 
 /** The first index at or after `startIndex` whose value is at least `target`, by galloping search. */
-export function findLowerBound(values: readonly number[], target: number, startIndex = 0): number {
+function findLowerBound(values: readonly number[], target: number, startIndex = 0): number {
   let low = startIndex;
   let high = startIndex;
   for (let step = 1; (values[high] ?? Infinity) < target; step *= 2) {

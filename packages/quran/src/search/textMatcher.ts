@@ -31,8 +31,8 @@ export function createKeyMatcher(query: string): (textKeys: string) => boolean {
 }
 
 /**
- * Filters short texts that have no index, such as notes, by the rules of words mode. A query with
- * no word, such as a blank or an emoji, matches the texts that contain it.
+ * Filters short texts that have no index, such as surah names, by the rules of words mode. A
+ * query with no word, such as a blank or an emoji, matches the texts that contain it.
  */
 export function createTextMatcher(query: string): (text: string) => boolean {
   if (encodeTextKeys(query).trim() === '') return (text) => text.includes(query.trim());

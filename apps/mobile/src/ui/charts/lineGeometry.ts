@@ -1,7 +1,7 @@
 import { clampNumber, getValueY, PLOT_BOTTOM, type Point } from './geometry';
 
 /** Keeps the marker of the first and last verse inside the canvas. */
-export const LINE_INSET = 8;
+const LINE_INSET = 8;
 
 /** The distance between adjacent verses. Every surah has at least three. */
 export function getVerseSpacing(verseCount: number, plotWidth: number): number {
