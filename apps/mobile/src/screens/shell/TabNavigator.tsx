@@ -6,9 +6,9 @@ import { NowPlayingBar } from '@/components/playback/NowPlayingBar';
 import { SavedDataNotice } from '@/components/SavedDataNotice';
 import { useLocale } from '@/i18n/useLocale';
 import { usePalette } from '@/theme/palette';
+import { renderScene } from './Scene';
 import { TabBar } from './TabBar';
 import { TAB_DEFINITIONS } from './tabs';
-import { TabScene } from './TabScene';
 import { Toast } from './Toast';
 
 export function TabNavigator(): ReactNode {
@@ -24,7 +24,7 @@ export function TabNavigator(): ReactNode {
       <ThemeProvider value={navigationTheme}>
         <Tabs
           screenOptions={{ headerShown: false }}
-          screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+          screenLayout={renderScene}
           tabBar={(props) => (
             <View>
               <Toast />

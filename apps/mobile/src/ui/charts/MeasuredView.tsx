@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 
 interface MeasuredViewProps {
   className?: string;
@@ -10,13 +10,8 @@ interface MeasuredViewProps {
 export function MeasuredView({ className = '', children }: MeasuredViewProps): ReactNode {
   const [width, setWidth] = useState(0);
 
-  // In the browser a covered screen reports a width of 0, which would unmount `children`.
-  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    if (layout.width > 0) setWidth(layout.width);
-  };
-
   return (
-    <View className={className} onLayout={handleLayout}>
+    <View className={className} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {width > 0 && children(width)}
     </View>
   );

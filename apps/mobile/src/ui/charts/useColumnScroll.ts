@@ -49,8 +49,6 @@ export function useColumnScroll(layout: ColumnLayout, initialStartIndex: number)
       snapToInterval: columnWidth,
       scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) => {
-        // The browser repeats its last event 100 ms later, with x = 0 if the screen is now covered.
-        if (nativeEvent.layoutMeasurement.width === 0) return;
         updateRange(convertScrollOffset(nativeEvent.contentOffset.x, context));
       },
       onContentSizeChange: () => scrollToIndex(startIndex),
