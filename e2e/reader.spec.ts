@@ -154,6 +154,31 @@ test.describe('centring', () => {
     await expectVerseCentered(page, '2:252');
   });
 
+  test('keeps the verse centred when the font size changes under another screen', async ({
+    page,
+  }) => {
+    await openReaderAt(page, '2:100');
+    await runVerseAction(page, '2:100', 'Stats');
+    await openTab(page, 'More');
+    await pressButton(page, /^Settings/);
+    await getButton(page, 'Smaller text').click({ clickCount: 3 });
+    await openTab(page, 'Read');
+    await pressButton(page, 'Back');
+    await expectVerseCentered(page, '2:100');
+  });
+
+  test('never jumps forward while scrolling back from the longest verse', async ({ page }) => {
+    const getHighlightedVerse = async () =>
+      Number((await getHighlightedVerseId(page)).split(':')[1]);
+    await openReaderAt(page, '2:282');
+    await page.mouse.move(195, 400);
+    for (let step = 0; step < 8; step += 1) {
+      const previousVerse = await getHighlightedVerse();
+      await page.mouse.wheel(0, -1200);
+      await expect.poll(getHighlightedVerse).toBeLessThan(previousVerse);
+    }
+  });
+
   test('goes back to the opening verse after scrolling away from it', async ({ page }) => {
     await openReaderAt(page, '2:40');
     await scrollToNextVerses(page);

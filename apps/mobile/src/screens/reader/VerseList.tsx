@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { getSurah, getVerse } from '@mathani/content';
+import { getSurah } from '@mathani/content';
 import { listNumbersUpTo, type DisplayMode, type VerseLocation } from '@mathani/quran';
 import {
   useImperativeHandle,
@@ -17,6 +17,7 @@ import {
   type NativeSyntheticEvent,
   type ViewStyle,
 } from 'react-native';
+import { useLocale } from '@/i18n/useLocale';
 import { useAppStore } from '@/stores/useAppStore';
 import { FollowButton } from './FollowButton';
 import { NextSurahCard } from './NextSurahCard';
@@ -43,22 +44,18 @@ interface VerseListProps extends VerseCardActions {
 }
 
 /** The least height that the top bar, the play bar and the tab bar take from the window. */
-const MIN_BARS_HEIGHT_PX = 216;
+const MIN_BARS_HEIGHT_PX = 160;
 /** Half the height of the shortest card, by which the first and last verse overlap the centre. */
 const CENTER_OVERLAP_PX = 40;
-/** The distance from the surah's name to the bottom of its heading. */
-const HEADING_NAME_INSET_PX = 120;
+/** The distance from the surah's name, in the interface's language, to the heading's bottom. */
+const HEADING_NAME_INSET_PX = { ar: 180, en: 120 };
+const ESTIMATED_ROW_HEIGHT = 320;
 const CONTENT_STYLE = { gap: ROW_GAP_PX };
 // Without this, a touch browser takes horizontal pans before the surah swipe sees them.
 const LIST_STYLE = Platform.select({
   web: { flex: 1, touchAction: 'pan-y' } as ViewStyle,
   default: { flex: 1 },
 });
-
-/** A linear fit at the default settings. A close estimate keeps off-screen rows out of the first render. */
-function estimateRowHeight(location: VerseLocation): number {
-  return 130 + 18 * getVerse(location).wordCount;
-}
 
 export function VerseList({
   ref,
@@ -71,6 +68,7 @@ export function VerseList({
   ...cardActions
 }: VerseListProps): ReactNode {
   const { surah, verse: initialVerse } = initialLocation;
+  const { language } = useLocale();
   const fontSize = useAppStore('settings', (state) => state.fontSize);
   const { width, height, fontScale } = useWindowDimensions();
   const animatedScroll = useAnimatedScroll();
@@ -93,7 +91,9 @@ export function VerseList({
   }, [scroller, displayMode, fontSize, fontScale, width, height]);
 
   const reportHeadingVisibility = (offset: number): void =>
-    onHeadingVisibilityChange(offset < scroller.getHeaderHeight() - HEADING_NAME_INSET_PX);
+    onHeadingVisibilityChange(
+      offset < scroller.getHeaderHeight() - HEADING_NAME_INSET_PX[language],
+    );
 
   const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
     const offset = nativeEvent.contentOffset.y;
@@ -143,7 +143,7 @@ export function VerseList({
           />
         )}
         recycleItems={false}
-        estimatedItemSize={estimateRowHeight(initialLocation)}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         initialScrollIndex={getScrollTarget(initialVerse)}
         onReady={handleReady}
         onScroll={handleScroll}
