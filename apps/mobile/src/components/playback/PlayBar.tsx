@@ -3,7 +3,7 @@ import type { VerseLocation } from '@mathani/quran';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale';
 import { useStores } from '@/stores/useAppStore';
 import { IconButton } from '@/ui/IconButton';
@@ -21,12 +21,17 @@ interface PlayBarProps {
   onSelectVerse: (verse: number) => void;
 }
 
+/** In a lower window, as on a phone in landscape, the options sit beside the controls. */
+const TWO_ROW_MIN_HEIGHT = 500;
+
 export function PlayBar({ location, onSelectVerse }: PlayBarProps): ReactNode {
   const { surah } = location;
   const { verseCount } = getSurah(surah);
   const { formatMessage, getSurahName, isRtl } = useLocale();
   const { playFrom, resume, seekToVerse } = useStores().playback.getState();
   const playback = usePlaybackSummary();
+  const { width, height } = useWindowDimensions();
+  const isSingleRow = height < TWO_ROW_MIN_HEIGHT && width > height;
 
   const status = playback.surah === surah ? playback.status : 'idle';
   const isActive = status !== 'idle' && status !== 'error';
@@ -49,33 +54,35 @@ export function PlayBar({ location, onSelectVerse }: PlayBarProps): ReactNode {
     <View testID="play-bar" className="border-t border-rule bg-card">
       <View className="w-full max-w-column self-center">
         {status !== 'idle' && <PlaybackNotice />}
-        <View className="flex-row items-center pe-2 ps-gutter pt-2">
-          <View className="flex-1">
-            <Text variant="label">
-              {isVerseKnown
-                ? formatMessage('verse.position', { verse, verseCount })
-                : getSurahName(surah)}
-            </Text>
-            <PlaybackCaption status={status} repeat={repeat} />
+        <View className={isSingleRow ? 'flex-row py-1' : 'pt-2'}>
+          <View className="grow flex-row items-center pe-2 ps-gutter">
+            <View className="flex-1">
+              <Text variant="label">
+                {isVerseKnown
+                  ? formatMessage('verse.position', { verse, verseCount })
+                  : getSurahName(surah)}
+              </Text>
+              <PlaybackCaption status={status} repeat={repeat} />
+            </View>
+            {/* Media controls keep their left-to-right order in an RTL layout. */}
+            <View className={isRtl ? 'flex-row-reverse' : 'flex-row'}>
+              <IconButton
+                icon={SkipBack}
+                label={formatMessage('playback.previous')}
+                disabled={!isVerseKnown || verse === 1}
+                onPress={() => selectVerse(verse - 1)}
+              />
+              <PlayPauseButton status={status} tone="solid" onPlay={startPlayback} />
+              <IconButton
+                icon={SkipForward}
+                label={formatMessage('playback.next')}
+                disabled={!isVerseKnown || verse === verseCount}
+                onPress={() => selectVerse(verse + 1)}
+              />
+            </View>
           </View>
-          {/* Media controls keep their left-to-right order in an RTL layout. */}
-          <View className={isRtl ? 'flex-row-reverse' : 'flex-row'}>
-            <IconButton
-              icon={SkipBack}
-              label={formatMessage('playback.previous')}
-              disabled={!isVerseKnown || verse === 1}
-              onPress={() => selectVerse(verse - 1)}
-            />
-            <PlayPauseButton status={status} tone="solid" onPlay={startPlayback} />
-            <IconButton
-              icon={SkipForward}
-              label={formatMessage('playback.next')}
-              disabled={!isVerseKnown || verse === verseCount}
-              onPress={() => selectVerse(verse + 1)}
-            />
-          </View>
+          <PlayBarOptions location={{ surah, verse }} repeat={repeat} />
         </View>
-        <PlayBarOptions location={{ surah, verse }} repeat={repeat} />
       </View>
     </View>
   );

@@ -9,7 +9,6 @@ import { useSheet } from '@/ui/useSheet';
 import type { RepeatFormProps } from './RepeatForm';
 import { RepeatSheet } from './RepeatSheet';
 
-/** The play bar's second row. */
 export function PlayBarOptions({ location, repeat }: Omit<RepeatFormProps, 'onDone'>): ReactNode {
   const { formatMessage } = useLocale();
   const speed = useAppStore('playback', (state) => state.speed);
@@ -19,7 +18,7 @@ export function PlayBarOptions({ location, repeat }: Omit<RepeatFormProps, 'onDo
   const speedLabel = formatMessage('playback.speedValue', { speed });
 
   return (
-    <View className="flex-row items-center justify-between gap-3 px-gutter">
+    <View className="shrink flex-row items-center justify-between gap-3 px-gutter">
       <Chip
         icon={RepeatGlyph}
         label={speedLabel}
