@@ -123,6 +123,12 @@ test('opens a topic from a verse’s actions', async ({ page }) => {
   await expect(getTotals(page)).toHaveText('12 verses in 6 surahs');
 });
 
+test('reveals the remaining topics of a verse that has many', async ({ page }) => {
+  await openReaderAt(page, '2:255');
+  await runVerseAction(page, '2:255', /^\d+ more$/);
+  await expect(getButton(page, 'Oneness of God (Tawhid)')).toBeVisible();
+});
+
 test('explains a link to a topic that does not exist', async ({ page }) => {
   await page.goto('/topic/unknown');
   await expect(page.getByText('There is no such topic.')).toBeVisible();

@@ -38,7 +38,7 @@ export async function openReaderAt(page: Page, verseId: string) {
   await expectVerseCentered(page, verseId);
 }
 
-export async function runVerseAction(page: Page, verseId: string, actionName: string) {
+export async function runVerseAction(page: Page, verseId: string, actionName: string | RegExp) {
   await getVerseCard(page, verseId).getByRole('button').last().click();
   await pressButton(page.getByRole('dialog'), actionName);
 }

@@ -14,6 +14,7 @@ export const COMMON_MESSAGES = {
   'common.clear': { en: 'Clear', ar: 'مسح' },
   'common.close': { en: 'Close', ar: 'إغلاق' },
   'common.delete': { en: 'Delete', ar: 'حذف' },
+  'common.moreCount': { en: '{count} more', ar: 'المزيد ({count})' },
   'common.retry': { en: 'Retry', ar: 'إعادة المحاولة' },
   // A middle dot next to Arabic digits reads as a zero.
   'common.separator': { en: ' · ', ar: '، ' },

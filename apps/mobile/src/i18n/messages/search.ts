@@ -99,7 +99,6 @@ export const SEARCH_MESSAGES = {
   'forms.inner': { en: 'Inside other words', ar: 'داخل كلمات أخرى' },
   'forms.includeAll': { en: 'Include all', ar: 'تضمين الكل' },
   'forms.excludeAll': { en: 'Exclude all', ar: 'استبعاد الكل' },
-  'forms.more': { en: '{count} more', ar: 'المزيد ({count})' },
 
   'distribution.title': { en: 'Where it occurs', ar: 'مواضع الورود' },
   'distribution.revelation': { en: 'Place of revelation', ar: 'مكان النزول' },

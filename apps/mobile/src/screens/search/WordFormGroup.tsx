@@ -47,7 +47,7 @@ export function WordFormGroup({ title, forms }: WordFormGroupProps): ReactNode {
         {forms.length > visibleCount && (
           <Chip
             tone="neutral"
-            label={formatMessage('forms.more', { count: forms.length - visibleCount })}
+            label={formatMessage('common.moreCount', { count: forms.length - visibleCount })}
             trailingIcon={ChevronDown}
             onPress={() => setVisibleCount(visibleCount + FORM_PAGE_SIZE)}
           />
