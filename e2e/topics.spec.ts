@@ -1,5 +1,6 @@
 import {
   expectNoAxeViolations,
+  getButton,
   openTab,
   pressButton,
   readClipboard,
