@@ -30,7 +30,8 @@ export function StatsCharts({
   const verseMetric = selectedMetric === 'verseCount' ? 'wordCount' : selectedMetric;
   const metric = isQuran ? selectedMetric : verseMetric;
 
-  // At the surah level the bar chart starts below the fold, so it renders after the first paint.
+  // The second chart starts below the fold, so it renders after the first paint.
+  const deferredVerseMetric = useDeferredValue(verseMetric);
   const isLevelPainted = useDeferredValue(level) === level;
 
   // A new key remounts the chart, which scrolls it to the surah.
@@ -58,7 +59,7 @@ export function StatsCharts({
       />
       {isQuran && surahChart}
       <VerseChartCard
-        metric={verseMetric}
+        metric={isQuran ? deferredVerseMetric : verseMetric}
         location={location}
         hasSurahPicker={isQuran}
         width={width}

@@ -1,7 +1,7 @@
 import { listVerseValues, type VerseMetric } from '@mathani/content/stats';
 import type { VerseLocation } from '@mathani/quran';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { openReader } from '@/components/navigation';
 import { SurahPickerSheet } from '@/components/picker/SurahPickerSheet';
 import { useLocale } from '@/i18n/useLocale';
@@ -19,7 +19,7 @@ interface VerseChartCardProps {
   onChangeLocation: (location: VerseLocation) => void;
 }
 
-export function VerseChartCard({
+export const VerseChartCard = memo(function VerseChartCard({
   metric,
   location,
   hasSurahPicker,
@@ -58,4 +58,4 @@ export function VerseChartCard({
       />
     </SectionCard>
   );
-}
+});
