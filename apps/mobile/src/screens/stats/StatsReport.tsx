@@ -26,8 +26,8 @@ export function StatsReport({ initialLevel, initialLocation }: StatsReportProps)
   // One location serves the surah level, the verse level and the line chart's selection.
   const [location, setLocation] = useState(initialLocation);
   const scope = useStatsScope(level, location);
-  // The table is the largest section and starts below the fold, so it renders after the first paint.
-  const tableScope = useDeferredValue(scope);
+  // The last two sections start below the fold, so they render after the first paint.
+  const deferredScope = useDeferredValue(scope);
 
   const openSurahStats = useCallback((surah: number): void => {
     setLevel('surah');
@@ -57,9 +57,9 @@ export function StatsReport({ initialLevel, initialLocation }: StatsReportProps)
       {level === 'verse' ? (
         <VerseRow location={location} displayMode="ar" />
       ) : (
-        <ExtremeVerses scope={scope} />
+        <ExtremeVerses scope={deferredScope} />
       )}
-      <LetterTable scope={tableScope} />
+      <LetterTable scope={deferredScope} />
     </>
   );
 
