@@ -1,12 +1,12 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { VerseLocation } from '@mathani/quran';
 import { SIMILARITY_SCOPES, type SimilarityScope } from '@mathani/quran/similarity';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale';
 import { useAppStore } from '@/stores/useAppStore';
 import { Selector } from '@/ui/Selector';
-import { buildListItems, getItemKey, type ListItem } from './listItems';
+import { buildPairItems, buildPassageItems, getItemKey, type ListItem } from './listItems';
 import { MatchRow } from './MatchRow';
 import { NoPairsNotice } from './NoPairsNotice';
 import { PassagesHeading } from './PassagesHeading';
@@ -14,6 +14,7 @@ import { SourceVerse } from './SourceVerse';
 import { WeakMatchesToggle } from './WeakMatchesToggle';
 
 const ESTIMATED_ROW_HEIGHT = 240;
+const ESTIMATED_HEADER_HEIGHT = 320;
 
 export function SimilarList({ source }: { source: VerseLocation }): ReactNode {
   const { formatMessage } = useLocale();
@@ -23,9 +24,14 @@ export function SimilarList({ source }: { source: VerseLocation }): ReactNode {
   );
   const [scope, setScope] = useState<SimilarityScope>('wholeQuran');
   const [isExpanded, setIsExpanded] = useState(false);
+  // The passage table is the larger one, so it loads after the pairs have painted.
+  const hasPainted = useDeferredValue(true, false);
   const items = useMemo(
-    () => buildListItems(source, scope, isExpanded),
-    [source, scope, isExpanded],
+    () => [
+      ...buildPairItems(source, scope),
+      ...(hasPainted ? buildPassageItems(source, scope, isExpanded) : []),
+    ],
+    [source, scope, isExpanded, hasPainted],
   );
 
   const changeScope = (nextScope: SimilarityScope): void => {
@@ -53,6 +59,7 @@ export function SimilarList({ source }: { source: VerseLocation }): ReactNode {
       keyExtractor={getItemKey}
       renderItem={({ item }) => <View className="px-gutter pb-3">{renderContent(item)}</View>}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
       recycleItems={false}
       ListHeaderComponent={
         <View className="gap-2 px-gutter pb-2">

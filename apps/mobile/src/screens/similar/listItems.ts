@@ -18,20 +18,25 @@ const createMatchItem = (match: SimilarVerse | SharedPassage): ListItem => ({
   match,
 });
 
-/** The stored pairs, then the shared passages, with the weak ones behind a toggle. */
-export function buildListItems(
+export function buildPairItems(source: VerseLocation, scope: SimilarityScope): ListItem[] {
+  const pairs = getSimilarVerses(source, scope);
+  return pairs.length > 0 ? pairs.map(createMatchItem) : [{ kind: 'noPairs' }];
+}
+
+/** The shared passages, with the weak ones behind a toggle. */
+export function buildPassageItems(
   source: VerseLocation,
   scope: SimilarityScope,
   isExpanded: boolean,
 ): ListItem[] {
-  const pairs = getSimilarVerses(source, scope);
   const passages = getSharedPassages(source, scope);
   const strong = passages.filter(({ isWeak }) => !isWeak);
   const weak = passages.filter(({ isWeak }) => isWeak);
 
-  const items: ListItem[] = pairs.length > 0 ? pairs.map(createMatchItem) : [{ kind: 'noPairs' }];
-  items.push({ kind: 'passagesHeading', strongCount: strong.length, weakCount: weak.length });
-  items.push(...strong.map(createMatchItem));
+  const items: ListItem[] = [
+    { kind: 'passagesHeading', strongCount: strong.length, weakCount: weak.length },
+    ...strong.map(createMatchItem),
+  ];
   if (weak.length > 0) items.push({ kind: 'weakToggle', weakCount: weak.length, isExpanded });
   if (isExpanded) items.push(...weak.map(createMatchItem));
   return items;
