@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale';
 import { IconButton } from '@/ui/IconButton';
-import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 import { openReader } from './navigation';
 import { useRowFontSize } from './useRowFontSize';
 import { useVerseSharing } from './useVerseSharing';
 import { VerseBody, type VerseBodyProps } from './VerseBody';
+import { VerseTitleButton } from './VerseTitleButton';
 
 export interface VerseRowProps extends Omit<VerseBodyProps, 'fontSize'> {
   /** Shows `2:3` in place of `Al-Baqara 2:3`, for a row under its surah's heading. */
@@ -35,7 +34,7 @@ export function VerseRow({
   ...bodyProps
 }: VerseRowProps): ReactNode {
   const { location, displayMode } = bodyProps;
-  const { formatMessage, formatReference, formatVerseTitle } = useLocale();
+  const { formatMessage, formatVerseTitle } = useLocale();
   const { copyVerses } = useVerseSharing();
   const fontSize = useRowFontSize();
   const title = formatVerseTitle(location);
@@ -60,15 +59,11 @@ export function VerseRow({
       className={`rounded-card border px-4 pb-3 active:opacity-70 ${isEmphasized ? 'border-accent bg-tint' : 'border-rule bg-card'}`}
     >
       <View className="-me-3 flex-row items-center">
-        <Touchable
-          aria-label={formatMessage('verse.open', { title })}
+        <VerseTitleButton
+          location={location}
+          isSurahNameHidden={isSurahNameHidden}
           onPress={openVerse}
-          className="min-h-touch flex-1 justify-center"
-        >
-          <Text variant="label" color="accent">
-            {isSurahNameHidden ? formatReference(location) : title}
-          </Text>
-        </Touchable>
+        />
         {accessory}
         <IconButton
           icon={Copy}

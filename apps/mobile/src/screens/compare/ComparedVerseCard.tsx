@@ -5,9 +5,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { openReader } from '@/components/navigation';
 import { useRowFontSize } from '@/components/useRowFontSize';
+import { VerseTitleButton } from '@/components/VerseTitleButton';
 import { useLocale } from '@/i18n/useLocale';
-import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 import { ComparedWord } from './ComparedWord';
 import { listMarkedWords } from './markedWords';
 import { PlayVerseButton } from './PlayVerseButton';
@@ -24,10 +23,9 @@ export function ComparedVerseCard({
   differences,
   otherTitle,
 }: ComparedVerseCardProps): ReactNode {
-  const { formatMessage, formatVerseTitle, isRtl } = useLocale();
+  const { formatMessage, isRtl } = useLocale();
   const fontSize = useRowFontSize();
   const { id, textAr } = getVerse(location);
-  const title = formatVerseTitle(location);
   const words = listMarkedWords(textAr, differences);
 
   const spokenDifferences = DIFFERENCE_KINDS.flatMap((kind) => {
@@ -39,15 +37,7 @@ export function ComparedVerseCard({
   return (
     <View testID={`compared-verse-${id}`} className="rounded-card border border-rule bg-card pb-5">
       <View className="flex-row items-center pe-1 ps-4">
-        <Touchable
-          aria-label={formatMessage('verse.open', { title })}
-          onPress={() => openReader(location)}
-          className="min-h-touch flex-1 justify-center"
-        >
-          <Text variant="label" color="accent">
-            {title}
-          </Text>
-        </Touchable>
+        <VerseTitleButton location={location} onPress={() => openReader(location)} />
         <PlayVerseButton location={location} />
       </View>
       <View
