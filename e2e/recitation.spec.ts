@@ -2,6 +2,7 @@ import {
   dragFinger,
   expectNoAxeViolations,
   getButton,
+  goOffline,
   openTab,
   pressButton,
   selectOption,
@@ -42,7 +43,7 @@ test('acceptance check 6: Recitation follows the verse', async ({ page }) => {
 
 test('acceptance check 12: Offline audio download', async ({ page, context, audioHost }) => {
   await downloadFirstSurah(page);
-  await context.setOffline(true);
+  await goOffline(context);
   audioHost.behavior = 'refuse';
 
   await openTab(page, 'Read');

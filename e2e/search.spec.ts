@@ -2,6 +2,7 @@ import { getVerse } from '@mathani/content';
 import {
   expectNoAxeViolations,
   getButton,
+  goOffline,
   openTab,
   pressButton,
   readClipboard,
@@ -26,7 +27,7 @@ const getRecentQueries = (page) => page.getByTestId('query-choice');
 test('acceptance check 1: Offline search', async ({ page, context }) => {
   await page.goto('/');
   await expect(page.getByRole('tablist')).toBeVisible();
-  await context.setOffline(true);
+  await goOffline(context);
   await openTab(page, 'Search');
   await getQueryField(page).pressSequentially('رحمة');
 

@@ -3,6 +3,7 @@ import { normalizeArabicText } from '@mathani/quran';
 import {
   expectNoAxeViolations,
   getButton,
+  goOffline,
   pressButton,
   readClipboard,
   selectOption,
@@ -103,7 +104,7 @@ test.describe('the whole list', () => {
 test.describe('Similar verses', () => {
   test("opens from a verse's mark in the Reader, offline", async ({ page, context }) => {
     await openReaderAt(page, '2:48');
-    await context.setOffline(true);
+    await goOffline(context);
     await pressButton(page, 'Verses similar to Al-Baqara 2:48');
     await expect(getRow(page, '2:123').getByTestId('match-badge')).toHaveText('83%');
   });
@@ -268,7 +269,7 @@ test.describe('playback from Compare', () => {
     expectedErrors.push(/ERR_INTERNET_DISCONNECTED/);
     await page.goto(COMPARE_URL);
     await expect(getHeading(page, 'Compare')).toBeVisible();
-    await context.setOffline(true);
+    await goOffline(context);
     await pressButton(page, 'Play Al-Baqara 2:58');
     await expect(page.getByText('Recitation needs a connection or a download')).toBeVisible();
   });

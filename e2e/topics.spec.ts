@@ -1,6 +1,7 @@
 import {
   expectNoAxeViolations,
   getButton,
+  goOffline,
   openTab,
   pressButton,
   readClipboard,
@@ -27,7 +28,7 @@ const getTopicRow = (page, topicId) => page.getByTestId(`topic-row-${topicId}`);
 test('opens a topic’s verses, grouped by surah, while offline', async ({ page, context }) => {
   await page.goto('/');
   await expect(page.getByRole('tablist')).toBeVisible();
-  await context.setOffline(true);
+  await goOffline(context);
   await openTab(page, 'Topics');
   await getQueryField(page).fill('fasting');
   await pressButton(page, 'Fasting (Sawm) and Ramadan 12 verses');

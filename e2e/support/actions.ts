@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
 
 interface Point {
   x: number;
@@ -47,4 +47,10 @@ export async function expectNoAxeViolations(page: Page) {
   expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual(
     [],
   );
+}
+
+/** Chromium requests the favicon after the load event, and logs an error if it is offline by then. */
+export async function goOffline(context: BrowserContext) {
+  await context.route(/favicon\.ico/, (route) => route.fulfill({ status: 204 }));
+  await context.setOffline(true);
 }
