@@ -1,4 +1,4 @@
-import { SURAH_COUNT } from '@mathani/quran';
+import { listNumbersUpTo, SURAH_COUNT } from '@mathani/quran';
 import { getRemoteKey } from '@/services/audio';
 
 export type DownloadFailure = 'network' | 'notAudio' | 'storageFull';
@@ -55,7 +55,7 @@ export function createAudioFile(surah: number): AudioFile {
 }
 
 export function createDownloadsState(): DownloadsState {
-  const files = Array.from({ length: SURAH_COUNT }, (_, index) => createAudioFile(index + 1));
+  const files = listNumbersUpTo(SURAH_COUNT).map((surah) => createAudioFile(surah));
   return { isLoaded: false, files, queue: [], isPaused: false };
 }
 

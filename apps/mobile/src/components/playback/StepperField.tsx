@@ -1,4 +1,4 @@
-import { parseInteger } from '@mathani/quran';
+import { clampNumber, parseInteger } from '@mathani/quran';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -26,7 +26,7 @@ export function StepperField({ label, text, bounds, onChangeText }: StepperField
   const isValid = parseBoundedInteger(text, bounds) !== null;
 
   const stepValue = (step: number): void =>
-    onChangeText(formatNumber(Math.min(max, Math.max(min, value + step))));
+    onChangeText(formatNumber(clampNumber(value + step, min, max)));
 
   return (
     <View className="flex-row items-start gap-3">

@@ -1,3 +1,5 @@
+import { clampNumber } from '@mathani/quran';
+
 /** A vertical extent, in pixels. */
 export interface Extent {
   top: number;
@@ -11,7 +13,7 @@ export interface Extent {
 export function getCenteringOffset(row: Extent, viewportHeight: number, focusOffset = 0): number {
   const overflow = row.height - viewportHeight;
   if (overflow <= 0) return row.top + overflow / 2;
-  return row.top + Math.min(Math.max(focusOffset - viewportHeight / 2, 0), overflow);
+  return row.top + clampNumber(focusOffset - viewportHeight / 2, 0, overflow);
 }
 
 /** The index of the last row that starts at or before `offset`, or 0 when there is none. */

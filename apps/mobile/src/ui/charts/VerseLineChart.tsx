@@ -1,4 +1,4 @@
-import { getElement } from '@mathani/quran';
+import { clampNumber, getElement } from '@mathani/quran';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { ChartFrame } from './ChartFrame';
 import { ChartLabel } from './ChartLabel';
 import { ChartSlider } from './ChartSlider';
 import { ChartStepper } from './ChartStepper';
-import { clampNumber, VALUE_AXIS_WIDTH } from './geometry';
+import { VALUE_AXIS_WIDTH } from './geometry';
 import { findNearestVerse, getVerseSpacing, getVerseX, listLinePoints } from './lineGeometry';
 import { LinePlot } from './LinePlot';
 import { createValueAxis, listVerseTicks } from './ticks';

@@ -1,4 +1,5 @@
-import { clampNumber, getValueY, PLOT_BOTTOM } from './geometry';
+import { clampNumber } from '@mathani/quran';
+import { getValueY, PLOT_BOTTOM } from './geometry';
 
 export interface Bar {
   surah: number;

@@ -13,10 +13,6 @@ export const PLOT_BOTTOM = 134;
 /** The gap between the plot and the surah or verse numbers below it. */
 export const CATEGORY_GAP = 8;
 
-export function clampNumber(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /** A `value` above `axisMaximum` is drawn at the top of the plot. */
 export function getValueY(value: number, axisMaximum: number): number {
   return PLOT_BOTTOM - Math.min(value / axisMaximum, 1) * (PLOT_BOTTOM - PLOT_TOP);

@@ -1,4 +1,5 @@
-import { clampNumber, getValueY, PLOT_BOTTOM, type Point } from './geometry';
+import { clampNumber } from '@mathani/quran';
+import { getValueY, PLOT_BOTTOM, type Point } from './geometry';
 
 /** Keeps the marker of the first and last verse inside the canvas. */
 const LINE_INSET = 8;

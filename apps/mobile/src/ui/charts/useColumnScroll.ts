@@ -1,8 +1,8 @@
+import { clampNumber } from '@mathani/quran';
 import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { Platform, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useLocale } from '@/i18n/useLocale';
 import { getVisibleRange, type ColumnLayout, type ColumnRange } from './barGeometry';
-import { clampNumber } from './geometry';
 import { convertScrollOffset } from './scrollOffset';
 
 interface ColumnScroll extends ColumnRange {
