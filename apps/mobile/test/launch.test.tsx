@@ -1,13 +1,7 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
+import { listLoadedContent } from './loadedContent';
 import { renderApp } from './renderApp';
-
-const CONTENT_DIRECTORY = path.resolve(__dirname, '../../../packages/content/generated');
 
 it('loads no verse text, index or pair table at launch', async () => {
   await renderApp();
-  const loadedFiles = readdirSync(CONTENT_DIRECTORY).filter(
-    (fileName) => require.cache[path.join(CONTENT_DIRECTORY, fileName)],
-  );
-  expect(loadedFiles).toEqual(['divisions.json', 'surahs.json']);
+  expect(listLoadedContent()).toEqual(['divisions.json', 'surahs.json']);
 });

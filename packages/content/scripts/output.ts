@@ -3,8 +3,14 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../generated');
 
+/** Writes `generated/<relativePath>`. */
+export function writeGeneratedFile(relativePath: string, contents: string): void {
+  const filePath = path.join(OUTPUT_DIRECTORY, relativePath);
+  mkdirSync(path.dirname(filePath), { recursive: true });
+  writeFileSync(filePath, contents);
+}
+
 /** Writes `generated/<name>.json`. */
 export function writeGeneratedJson(name: string, value: unknown): void {
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.json`), JSON.stringify(value));
+  writeGeneratedFile(`${name}.json`, JSON.stringify(value));
 }

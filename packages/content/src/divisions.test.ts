@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
+import { listVerseTexts } from '../test/verseTexts';
 import { getJuzStart, getPageStart, getVerseDivisions } from './divisions';
 import { getVerseLocation } from './surahs';
-import { loadArabicTexts } from './verses';
 
 it('starts juz 30 at 78:1', () => {
   expect(getJuzStart(30)).toEqual({ surah: 78, verse: 1 });
@@ -21,7 +21,7 @@ it('puts 18:46 in juz 15, at the start of page 299', () => {
 });
 
 it('reports a sajda for exactly the verses that contain ۩', () => {
-  const texts = loadArabicTexts();
+  const texts = listVerseTexts('ar');
   expect(texts.map((_, index) => getVerseDivisions(getVerseLocation(index)).hasSajda)).toEqual(
     texts.map((text) => text.includes('۩')),
   );

@@ -8,7 +8,7 @@ import {
   type SimilarityScope,
 } from '@mathani/quran/similarity';
 import { getVerseIndex, getVerseLocation } from './surahs';
-import { loadArabicTexts } from './verses';
+import { getVerseText } from './verses';
 
 type PairEntry = [verseIndex: number, score: number];
 
@@ -46,13 +46,13 @@ export function getSimilarPairCount(source: VerseLocation): number {
 
 /** The stored pairs of `source` in `scope`, best score first. */
 export function getSimilarVerses(source: VerseLocation, scope: SimilarityScope): SimilarVerse[] {
-  const texts = loadArabicTexts();
-  const sourceText = getElement(texts, getVerseIndex(source));
+  const sourceText = getVerseText(source, 'ar');
   return loadPairEntries(source)
-    .filter(([verseIndex]) => isInScope(scope, source.surah, getVerseLocation(verseIndex).surah))
-    .map(([verseIndex, score]) => ({
-      location: getVerseLocation(verseIndex),
-      sharedTokenIndexes: findSharedWords(sourceText, getElement(texts, verseIndex)),
+    .map(([verseIndex, score]) => ({ location: getVerseLocation(verseIndex), score }))
+    .filter(({ location }) => isInScope(scope, source.surah, location.surah))
+    .map(({ location, score }) => ({
+      location,
+      sharedTokenIndexes: findSharedWords(sourceText, getVerseText(location, 'ar')),
       score,
     }));
 }
@@ -63,9 +63,10 @@ export function getSharedPassages(source: VerseLocation, scope: SimilarityScope)
     .filter(({ verseIndex }) => isInScope(scope, source.surah, getVerseLocation(verseIndex).surah))
     .slice(0, PASSAGES_PER_SCOPE)
     .map(({ verseIndex, wordIndexes, isWeak }) => {
-      const words = listWords(getElement(loadArabicTexts(), verseIndex));
+      const location = getVerseLocation(verseIndex);
+      const words = listWords(getVerseText(location, 'ar'));
       return {
-        location: getVerseLocation(verseIndex),
+        location,
         sharedTokenIndexes: wordIndexes.map((index) => getElement(words, index).tokenIndex),
         isWeak,
       };

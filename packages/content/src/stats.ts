@@ -9,7 +9,7 @@ import {
 } from '@mathani/quran/stats';
 import { getVerseCounts, loadCountColumns } from './counts';
 import { getSurah, getVerseIndex, getVerseLocation, SURAHS, VERSE_COUNT } from './surahs';
-import { loadArabicTexts } from './verses';
+import { getVerseText } from './verses';
 
 export type StatsScope =
   | { level: 'quran' }
@@ -61,7 +61,7 @@ export function findExtremeVerses(scope: StatsScope): Record<'longest' | 'shorte
 
 export function getLetterTable(scope: StatsScope): LetterTotal[] {
   if (scope.level === 'verse') {
-    return buildLetterTable([tallyLetters(getElement(loadArabicTexts(), getVerseIndex(scope)))]);
+    return buildLetterTable([tallyLetters(getVerseText(scope, 'ar'))]);
   }
   const tallies = require('../generated/letters.json') as number[][];
   return buildLetterTable(

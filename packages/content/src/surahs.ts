@@ -17,6 +17,12 @@ const SURAH_STARTS = SURAHS.reduce(
 
 export const VERSE_COUNT = getElement(SURAH_STARTS, SURAHS.length);
 
+/** Each verse's surah number, indexed by verse index. */
+const SURAH_NUMBERS = new Uint8Array(VERSE_COUNT);
+for (const { number } of SURAHS) {
+  SURAH_NUMBERS.fill(number, SURAH_STARTS[number - 1], SURAH_STARTS[number]);
+}
+
 export function getSurah(surahNumber: number): Surah {
   return getElement(SURAHS, surahNumber - 1);
 }
@@ -41,7 +47,7 @@ export function getVerseIndex(location: VerseLocation): number {
 }
 
 export function getVerseLocation(verseIndex: number): VerseLocation {
-  const surah = SURAH_STARTS.findIndex((start) => start > verseIndex);
+  const surah = getElement(SURAH_NUMBERS, verseIndex);
   return { surah, verse: verseIndex - getElement(SURAH_STARTS, surah - 1) + 1 };
 }
 

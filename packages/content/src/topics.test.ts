@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { listVerseTexts } from '../test/verseTexts';
 import { getVerseId, isValidVerseId, VERSE_COUNT } from './surahs';
 import { findTopic, listTopicHeadings, listTopics, listVerseTopics } from './topics';
-import { loadEnglishTexts } from './verses';
 
 const listVerseIds = (surah, firstVerse, lastVerse) =>
   Array.from(
@@ -129,7 +129,7 @@ describe('the index', () => {
     ['jesus', /Jesus|Messiah/],
     ['muhammad', /^Muhammad|Ahmad/],
   ])('gives %s every verse whose translation matches %s', (topicId, namePattern) => {
-    const namingVerseIds = loadEnglishTexts().flatMap((text, verseIndex) =>
+    const namingVerseIds = listVerseTexts('en').flatMap((text, verseIndex) =>
       namePattern.test(text) ? [getVerseId(verseIndex)] : [],
     );
     const { verseIds } = findTopic(topicId);

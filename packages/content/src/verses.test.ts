@@ -1,17 +1,18 @@
 import { createHash } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { getVerse, loadArabicTexts, loadEnglishTexts } from './verses';
+import { listVerseTexts } from '../test/verseTexts';
+import { getVerse } from './verses';
 
 const computeChecksum = (texts) => createHash('sha256').update(texts.join('\n')).digest('hex');
 
 it('bundles Tanzil Uthmani 1.1 unaltered', () => {
-  expect(computeChecksum(loadArabicTexts())).toBe(
+  expect(computeChecksum(listVerseTexts('ar'))).toBe(
     '3a802babd61fd0835121feea6c054e16df4809417968e1f7b58aa18cdbae6e66',
   );
 });
 
 it('bundles the Saheeh International translation unaltered', () => {
-  expect(computeChecksum(loadEnglishTexts())).toBe(
+  expect(computeChecksum(listVerseTexts('en'))).toBe(
     '36f7882553c029d4528488e844113bbf23954567127e5a734f014ab56306e01f',
   );
 });
@@ -21,7 +22,7 @@ it('returns the complete Verse record', () => {
     id: '112:2',
     surah: 112,
     number: 2,
-    textAr: loadArabicTexts()[6222],
+    textAr: listVerseTexts('ar')[6222],
     textArNormalized: 'الله الصمد',
     textEn: 'Allah, the Eternal Refuge.',
     wordCount: 2,

@@ -8,26 +8,26 @@ import {
 import { getVerseCounts } from './counts';
 import { getVerseIndex } from './surahs';
 
-/** The shown Arabic text, indexed by verse index. */
-export function loadArabicTexts(): readonly string[] {
-  return require('../generated/text-ar.json') as string[];
-}
+/** One surah's verses in each language, in order. */
+export type SurahTexts = Record<'ar' | 'en', readonly string[]>;
 
-/** The English translation, indexed by verse index. */
-export function loadEnglishTexts(): readonly string[] {
-  return require('../generated/text-en.json') as string[];
+/** The shown text. It loads the verse's surah and no other. */
+export function getVerseText({ surah, verse }: VerseLocation, language: keyof SurahTexts): string {
+  const loaders = require('../generated/texts/index.js') as (() => SurahTexts)[];
+  const loadTexts = getElement(loaders, surah - 1);
+  return getElement(loadTexts()[language], verse - 1);
 }
 
 export function getVerse(location: VerseLocation): Verse {
-  const verseIndex = getVerseIndex(location);
-  const textAr = getElement(loadArabicTexts(), verseIndex);
+  const counts = getVerseCounts(getVerseIndex(location));
+  const textAr = getVerseText(location, 'ar');
   return {
     id: formatVerseId(location),
     surah: location.surah,
     number: location.verse,
     textAr,
     textArNormalized: normalizeArabicText(textAr),
-    textEn: getElement(loadEnglishTexts(), verseIndex),
-    ...getVerseCounts(verseIndex),
+    textEn: getVerseText(location, 'en'),
+    ...counts,
   };
 }

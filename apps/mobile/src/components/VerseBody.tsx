@@ -1,4 +1,4 @@
-import { getVerse } from '@mathani/content';
+import { getVerseText } from '@mathani/content';
 import type { DisplayMode, VerseLocation } from '@mathani/quran';
 import type { ReactNode } from 'react';
 import { VerseText, type HighlightKind } from '@/ui/VerseText';
@@ -13,6 +13,8 @@ export interface VerseBodyProps {
   highlightKind?: HighlightKind | undefined;
 }
 
+const SHOWN_LANGUAGES = { ar: ['ar'], en: ['en'], both: ['ar', 'en'] } as const;
+
 /** A verse's text in one language or both. */
 export function VerseBody({
   location,
@@ -20,21 +22,13 @@ export function VerseBody({
   highlights,
   ...textProps
 }: VerseBodyProps): ReactNode {
-  const { textAr, textEn } = getVerse(location);
-  return (
-    <>
-      {displayMode !== 'en' && (
-        <VerseText
-          language="ar"
-          text={textAr}
-
-          highlights={highlights?.ar}
-          {...textProps}
-        />
-      )}
-      {displayMode !== 'ar' && (
-        <VerseText language="en" text={textEn} highlights={highlights?.en} {...textProps} />
-      )}
-    </>
-  );
+  return SHOWN_LANGUAGES[displayMode].map((language) => (
+    <VerseText
+      key={language}
+      language={language}
+      text={getVerseText(location, language)}
+      highlights={highlights?.[language]}
+      {...textProps}
+    />
+  ));
 }

@@ -1,13 +1,7 @@
-import { getVerse } from '@mathani/content';
 import { useEffect } from 'react';
 
 /** Long enough for the screen to paint, and shorter than the time to the user's next action. */
 const PRELOAD_DELAY_MS = 100;
-
-/** Reading any verse loads the data of all of them. */
-export function preloadVerseTexts(): void {
-  getVerse({ surah: 1, verse: 1 });
-}
 
 /** Calls `preload` once the screen has painted, so that its first use of lazy content is fast. */
 export function usePreload(preload: () => void): void {

@@ -1,4 +1,4 @@
-import { loadArabicTexts } from '@mathani/content';
+import { getVerseLocation, getVerseText, VERSE_COUNT } from '@mathani/content';
 import { expect, it } from 'vitest';
 import { splitIntoRuns } from './textRuns';
 
@@ -26,5 +26,8 @@ it('changes nothing else in any verse', () => {
       .map((run) => run.text)
       .join('')
       .replaceAll('\u00A0', ' ');
-  expect(loadArabicTexts().map(renderText)).toEqual(loadArabicTexts());
+  const texts = Array.from({ length: VERSE_COUNT }, (_, index) =>
+    getVerseText(getVerseLocation(index), 'ar'),
+  );
+  expect(texts.map(renderText)).toEqual(texts);
 });

@@ -1,4 +1,4 @@
-import { getVerse } from '@mathani/content';
+import { getVerseText } from '@mathani/content';
 import { diffVerses } from '@mathani/quran/similarity';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -23,7 +23,7 @@ export function CompareScreen(): ReactNode {
   const other = readVerseParameter(parameters.other);
   if (!source || !other) return <InvalidLink />;
 
-  const diff = diffVerses(getVerse(source).textAr, getVerse(other).textAr);
+  const diff = diffVerses(getVerseText(source, 'ar'), getVerseText(other, 'ar'));
   const otherTitle = formatVerseTitle(other);
 
   return (

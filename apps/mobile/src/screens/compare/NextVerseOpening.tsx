@@ -1,4 +1,4 @@
-import { getVerseIndex, getVerseLocation, loadArabicTexts } from '@mathani/content';
+import { getVerseIndex, getVerseLocation, getVerseText, VERSE_COUNT } from '@mathani/content';
 import type { VerseLocation } from '@mathani/quran';
 import { countOpeningTokens } from '@mathani/quran/similarity';
 import type { ReactNode } from 'react';
@@ -15,7 +15,8 @@ interface NextVerseOpeningProps {
 }
 
 function getNextText(location: VerseLocation): string | undefined {
-  return loadArabicTexts()[getVerseIndex(location) + 1];
+  const nextIndex = getVerseIndex(location) + 1;
+  return nextIndex < VERSE_COUNT ? getVerseText(getVerseLocation(nextIndex), 'ar') : undefined;
 }
 
 /** The first words of the verse after `location`. Pressing them opens that verse in the Reader. */

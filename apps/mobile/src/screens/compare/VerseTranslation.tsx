@@ -1,4 +1,4 @@
-import { getVerse } from '@mathani/content';
+import { getVerseText } from '@mathani/content';
 import type { VerseLocation } from '@mathani/quran';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ export function VerseTranslation({ location }: { location: VerseLocation }): Rea
       <Text variant="caption" color="secondary">
         {formatVerseTitle(location)}
       </Text>
-      <VerseText language="en" text={getVerse(location).textEn} />
+      <VerseText language="en" text={getVerseText(location, 'en')} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { getSurah, getVerse } from '@mathani/content';
+import { getSurah, getVerseText } from '@mathani/content';
 import { hasBasmalaHeading, SURAH_COUNT, type DisplayMode } from '@mathani/quran';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -18,6 +18,8 @@ interface SurahHeadingProps {
   onOpenSurah: (surah: number) => void;
 }
 
+const BASMALA_LOCATION = { surah: 1, verse: 1 };
+
 export function SurahHeading({
   surah,
   displayMode,
@@ -26,7 +28,6 @@ export function SurahHeading({
 }: SurahHeadingProps): ReactNode {
   const { language, formatMessage } = useLocale();
   const { nameAr, nameEn, meaningEn, revelation, verseCount } = getSurah(surah);
-  const basmala = getVerse({ surah: 1, verse: 1 });
   const details = [
     language === 'en' && meaningEn,
     formatMessage(`revelation.${revelation}`),
@@ -69,11 +70,11 @@ export function SurahHeading({
       {hasBasmalaHeading(surah) &&
         (displayMode === 'en' ? (
           <Text testID="basmala" language="en" align="center" className="py-3">
-            {basmala.textEn}
+            {getVerseText(BASMALA_LOCATION, 'en')}
           </Text>
         ) : (
           <Text testID="basmala" language="ar" align="center" style={getVerseFontStyle(fontSize)}>
-            {basmala.textAr}
+            {getVerseText(BASMALA_LOCATION, 'ar')}
           </Text>
         ))}
     </View>

@@ -3,7 +3,7 @@ import { prepareSearch } from '@mathani/content/search';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { getSurahHeadingKey, GroupedVerseList } from '@/components/groupedVerses/GroupedVerseList';
-import { preloadVerseTexts, usePreload } from '@/components/usePreload';
+import { usePreload } from '@/components/usePreload';
 import { useLocale } from '@/i18n/useLocale';
 import { useAppStore } from '@/stores/useAppStore';
 import { Screen } from '@/ui/Screen';
@@ -37,7 +37,6 @@ export function SearchTab(): ReactNode {
   const listRef = useRef<LegendListRef>(null);
   useScrollRestoration(listRef);
   usePreload(prepareSearch);
-  usePreload(preloadVerseTexts);
   const { error } = outcome;
 
   const expandOptions = (): void => {

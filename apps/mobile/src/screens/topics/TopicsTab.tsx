@@ -4,7 +4,6 @@ import { filterTopicHeadings } from '@mathani/content/topicSearch';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SectionedList } from '@/components/SectionedList';
-import { preloadVerseTexts, usePreload } from '@/components/usePreload';
 import { useLocale } from '@/i18n/useLocale';
 import { QueryField } from '@/ui/QueryField';
 import { Screen } from '@/ui/Screen';
@@ -36,7 +35,6 @@ export function TopicsTab(): ReactNode {
   const [query, setQuery] = useState('');
   const rows = useMemo(() => listIndexRows(query), [query]);
   const isFiltered = query.trim() !== '';
-  usePreload(preloadVerseTexts);
 
   const scrollToHeading = (heading: TopicHeading): void => {
     const key = getRowKey({ kind: 'heading', entry: heading });
