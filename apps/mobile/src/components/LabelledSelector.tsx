@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Selector, type SelectorOption } from '@/ui/Selector';
+import { Selector } from '@/ui/Selector';
+import type { SelectorOption } from '@/ui/SelectorButton';
 import { Text } from '@/ui/Text';
 
 interface LabelledSelectorProps<Value> {

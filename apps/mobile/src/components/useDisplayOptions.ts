@@ -1,6 +1,6 @@
 import type { DisplayMode } from '@mathani/quran';
 import { useLocale } from '@/i18n/useLocale';
-import type { SelectorOption } from '@/ui/Selector';
+import type { SelectorOption } from '@/ui/SelectorButton';
 
 const DISPLAY_MODES: readonly DisplayMode[] = ['ar', 'en', 'both'];
 

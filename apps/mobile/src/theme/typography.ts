@@ -3,7 +3,7 @@ import type { FontFamily } from './fonts';
 
 export type FontWeight = 'regular' | 'semibold';
 
-const TEXT_VARIANTS = {
+export const TEXT_VARIANTS = {
   heading: { fontSize: 24, weight: 'semibold' },
   title: { fontSize: 20, weight: 'semibold' },
   rowTitle: { fontSize: 17, weight: 'semibold' },
@@ -22,17 +22,11 @@ export const INTERFACE_FONTS = {
 
 const LINE_HEIGHT_RATIOS = { en: 1.45, ar: 1.6 };
 
-export function getInterfaceFontStyle(
+export function getInterfaceSizeStyle(
   language: keyof typeof INTERFACE_FONTS,
-  variant: TextVariant,
-  weight: FontWeight = TEXT_VARIANTS[variant].weight,
+  fontSize: number,
 ): TextStyle {
-  const { fontSize } = TEXT_VARIANTS[variant];
-  return {
-    fontFamily: INTERFACE_FONTS[language][weight],
-    fontSize,
-    lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[language]),
-  };
+  return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[language]) };
 }
 
 /** The Quran font for a name or another short line with no pause marks. */

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useLocale } from '@/i18n/useLocale';
 import { usePalette, type ColorRole } from '@/theme/palette';
@@ -16,7 +16,7 @@ export interface IconProps {
 
 const MIRRORED_STYLE: ViewStyle = { transform: [{ scaleX: -1 }] };
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 22,
   color = 'primary',
@@ -30,4 +30,4 @@ export function Icon({
       <Glyph size={size} color={hex} fill={isFilled ? hex : 'none'} strokeWidth={1.8} />
     </View>
   );
-}
+});

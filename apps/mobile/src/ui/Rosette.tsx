@@ -1,5 +1,5 @@
 import { clampNumber } from '@mathani/quran';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useLocale } from '@/i18n/useLocale';
@@ -49,7 +49,7 @@ export function RosetteFrame({ size, children }: { size: number; children: React
 }
 
 /** A number in the eight-point ornament, which grows with the system font size. */
-export function Rosette({ number }: { number: number }): ReactNode {
+export const Rosette = memo(function Rosette({ number }: { number: number }): ReactNode {
   const { formatNumber } = useLocale();
   const fontScale = clampNumber(PixelRatio.getFontScale(), 1, MAX_FONT_SCALE);
   return (
@@ -59,4 +59,4 @@ export function Rosette({ number }: { number: number }): ReactNode {
       </Text>
     </RosetteFrame>
   );
-}
+});

@@ -1,14 +1,10 @@
-import type { ReactNode } from 'react';
-import {
-  Text as NativeText,
-  Platform,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { use, type ReactNode } from 'react';
+import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
 import type { Language } from '@/i18n/types';
 import { useLocale } from '@/i18n/useLocale';
-import { usePalette, type ColorRole } from '@/theme/palette';
-import { getInterfaceFontStyle, type FontWeight, type TextVariant } from '@/theme/typography';
+import { ColorSchemeContext, type ColorRole } from '@/theme/palette';
+import { ALIGNMENT_STYLES, COLOR_STYLES, FONT_STYLES, SIZE_STYLES } from '@/theme/textStyles';
+import { TEXT_VARIANTS, type FontWeight, type TextVariant } from '@/theme/typography';
 
 type Alignment = 'start' | 'center' | 'end';
 
@@ -26,7 +22,7 @@ function getTextAlign(
   align: Alignment,
   isTextRtl: boolean,
   isLayoutRtl: boolean,
-): TextStyle['textAlign'] {
+): keyof typeof ALIGNMENT_STYLES {
   if (align === 'center') return 'center';
   const isRightAligned = isTextRtl === (align === 'start');
   // iOS and Android swap left and right in an RTL layout, and the browser does not.
@@ -36,7 +32,7 @@ function getTextAlign(
 
 export function Text({
   variant = 'body',
-  weight,
+  weight = TEXT_VARIANTS[variant].weight,
   color = 'primary',
   language,
   align = 'start',
@@ -44,7 +40,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const locale = useLocale();
-  const palette = usePalette();
+  const colorScheme = use(ColorSchemeContext);
   const textLanguage = language ?? locale.language;
   const direction = textLanguage === 'ar' ? 'rtl' : 'ltr';
   // react-native-web constructs an Intl.Locale for every `lang`, so the page's own is left implicit.
@@ -53,12 +49,13 @@ export function Text({
     Platform.OS === 'web'
       ? { ...langProp, dir: direction }
       : { accessibilityLanguage: textLanguage };
-  const baseStyle: TextStyle = {
-    ...getInterfaceFontStyle(textLanguage, variant, weight),
-    color: palette[color],
-    textAlign: getTextAlign(align, direction === 'rtl', locale.isRtl),
-    writingDirection: direction,
-  };
+  const styles = [
+    FONT_STYLES[textLanguage][weight],
+    SIZE_STYLES[textLanguage][variant],
+    COLOR_STYLES[colorScheme][color],
+    ALIGNMENT_STYLES[getTextAlign(align, direction === 'rtl', locale.isRtl)],
+    style,
+  ];
 
-  return <NativeText {...languageProps} {...props} style={[baseStyle, style]} />;
+  return <NativeText {...languageProps} {...props} style={styles} />;
 }

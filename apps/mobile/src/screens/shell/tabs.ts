@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { MessageKey } from '@/i18n/messages';
 
-interface TabDefinition {
+export interface TabDefinition {
   routeName: string;
   labelKey: MessageKey;
   icon: LucideIcon;
