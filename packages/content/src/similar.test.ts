@@ -3,7 +3,8 @@ import { SIMILARITY_SCOPES } from '@mathani/quran/similarity';
 import fc from 'fast-check';
 import { statSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
-import { getSharedPassages, getSimilarPairCount, getSimilarVerses } from './similar';
+import { getSimilarPairCount } from './pairTable';
+import { getSharedPassages, getSimilarVerses } from './similar';
 import { getVerseLocation, VERSE_COUNT } from './surahs';
 import { getVerse } from './verses';
 

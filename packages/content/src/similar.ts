@@ -7,13 +7,9 @@ import {
   PASSAGES_PER_SCOPE,
   type SimilarityScope,
 } from '@mathani/quran/similarity';
+import { loadPairEntries } from './pairTable';
 import { getVerseIndex, getVerseLocation } from './surahs';
 import { getVerseText } from './verses';
-
-type PairEntry = [verseIndex: number, score: number];
-
-/** Each SimilarPair under the verse indexes of both its verses, best score first. */
-export type PairTable = Record<number, PairEntry[]>;
 
 export interface VerseMatch {
   location: VerseLocation;
@@ -29,19 +25,9 @@ export interface SharedPassage extends VerseMatch {
   isWeak: boolean;
 }
 
-function loadPairEntries(source: VerseLocation): readonly PairEntry[] {
-  const table = require('../generated/similar-pairs.json') as PairTable;
-  return table[getVerseIndex(source)] ?? [];
-}
-
 function loadEncodedPassages(source: VerseLocation): string {
   const table = require('../generated/similar-passages.json') as string[];
   return getElement(table, getVerseIndex(source));
-}
-
-/** Reads the pair table only, so it is cheap enough to call for each verse that is rendered. */
-export function getSimilarPairCount(source: VerseLocation): number {
-  return loadPairEntries(source).length;
 }
 
 /** The stored pairs of `source` in `scope`, best score first. */

@@ -4,7 +4,7 @@ import {
   findSimilarPairs,
   type SimilarPair,
 } from '@mathani/quran/similarity';
-import type { PairTable } from '../../src/similar';
+import type { PairTable } from '../../src/pairTable';
 import { writeGeneratedJson } from '../output';
 import type { Sources } from '../sources';
 

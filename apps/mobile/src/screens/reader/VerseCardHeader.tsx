@@ -1,5 +1,5 @@
 import { getVerseDivisions } from '@mathani/content';
-import { getSimilarPairCount } from '@mathani/content/similar';
+import { getSimilarPairCount } from '@mathani/content/pairTable';
 import { formatVerseId, type VerseLocation } from '@mathani/quran';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Bookmark from 'lucide-react-native/icons/bookmark';

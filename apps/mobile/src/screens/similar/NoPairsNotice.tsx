@@ -1,4 +1,4 @@
-import { getSimilarPairCount } from '@mathani/content/similar';
+import { getSimilarPairCount } from '@mathani/content/pairTable';
 import type { VerseLocation } from '@mathani/quran';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactNode } from 'react';

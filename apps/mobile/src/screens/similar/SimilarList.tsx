@@ -26,12 +26,11 @@ export function SimilarList({ source }: { source: VerseLocation }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   // The passage table is the larger one, so it loads after the pairs have painted.
   const hasPainted = useDeferredValue(true, false);
+  const pairItems = useMemo(() => buildPairItems(source, scope), [source, scope]);
   const items = useMemo(
-    () => [
-      ...buildPairItems(source, scope),
-      ...(hasPainted ? buildPassageItems(source, scope, isExpanded) : []),
-    ],
-    [source, scope, isExpanded, hasPainted],
+    () =>
+      hasPainted ? [...pairItems, ...buildPassageItems(source, scope, isExpanded)] : pairItems,
+    [pairItems, source, scope, isExpanded, hasPainted],
   );
 
   const changeScope = (nextScope: SimilarityScope): void => {

@@ -1,5 +1,5 @@
-import { getVerse } from '@mathani/content';
-import type { DisplayMode, VerseLocation } from '@mathani/quran';
+import { getVerseText } from '@mathani/content';
+import { countText, type DisplayMode, type VerseLocation } from '@mathani/quran';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
@@ -18,7 +18,7 @@ const COLLAPSED_TOKEN_COUNT = 12;
 
 export function SourceVerse({ location, displayMode }: SourceVerseProps): ReactNode {
   const { formatMessage } = useLocale();
-  const isLong = getVerse(location).wordCount > MAX_EXPANDED_WORD_COUNT;
+  const isLong = countText(getVerseText(location, 'ar')).wordCount > MAX_EXPANDED_WORD_COUNT;
   const [isCollapsed, setIsCollapsed] = useState(isLong);
 
   return (
