@@ -28,7 +28,7 @@ export function NextSurahCard({ surah, onOpenSurah }: NextSurahCardProps): React
   return (
     <Touchable
       onPress={() => onOpenSurah(nextSurah)}
-      className="mx-gutter my-3 flex-row items-center gap-3 rounded-card bg-well p-4"
+      className="mx-gutter mb-3 flex-row items-center gap-3 rounded-card bg-well p-4"
     >
       <Rosette number={nextSurah} />
       <View className="flex-1">

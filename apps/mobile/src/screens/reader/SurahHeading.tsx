@@ -35,7 +35,7 @@ export function SurahHeading({
   ].filter(Boolean);
 
   return (
-    <View className="px-gutter pb-2 pt-1">
+    <View className="px-gutter pt-1">
       <Cartouche>
         <Calligraphy role="heading" fontSize={26} align="center">{`سورة ${nameAr}`}</Calligraphy>
       </Cartouche>

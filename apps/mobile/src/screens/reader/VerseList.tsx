@@ -2,6 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import { getSurah } from '@mathani/content';
 import { listNumbersUpTo, type DisplayMode, type VerseLocation } from '@mathani/quran';
 import {
+  startTransition,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -19,6 +20,7 @@ import {
 } from 'react-native';
 import { useLocale } from '@/i18n/useLocale';
 import { useAppStore } from '@/stores/useAppStore';
+import { EdgeRow } from './EdgeRow';
 import { FollowButton } from './FollowButton';
 import { NextSurahCard } from './NextSurahCard';
 import { SurahHeading } from './SurahHeading';
@@ -43,13 +45,12 @@ interface VerseListProps extends VerseCardActions {
   onOpenSurah: (surah: number) => void;
 }
 
-/** The least height that the top bar, the play bar and the tab bar take from the window. */
-const MIN_BARS_HEIGHT_PX = 160;
-/** Half the height of the shortest card, by which the first and last verse overlap the centre. */
-const CENTER_OVERLAP_PX = 40;
-/** The distance from the surah's name, in the interface's language, to the heading's bottom. */
+/** The distance from the surah's name, in the interface's language, to the first card. */
 const HEADING_NAME_INSET_PX = { ar: 180, en: 120 };
 const ESTIMATED_ROW_HEIGHT = 320;
+const DRAW_DISTANCE_PX = 250;
+/** At 50 or less, the list would not notice the larger distance until the user scrolls. */
+const INITIAL_DRAW_DISTANCE_PX = 51;
 const CONTENT_STYLE = { gap: ROW_GAP_PX };
 // Without this, a touch browser takes horizontal pans before the surah swipe sees them.
 const LIST_STYLE = Platform.select({
@@ -71,6 +72,7 @@ export function VerseList({
   const { language } = useLocale();
   const fontSize = useAppStore('settings', (state) => state.fontSize);
   const { width, height, fontScale } = useWindowDimensions();
+  const [drawDistance, setDrawDistance] = useState(INITIAL_DRAW_DISTANCE_PX);
   const animatedScroll = useAnimatedScroll();
   const [scroller] = useState(() =>
     createVerseScroller({ initialVerse, animatedScroll, onVerseChange }),
@@ -80,9 +82,9 @@ export function VerseList({
     scroller,
   );
   const highlightedVerse = isVerseUnknown ? null : (recitedVerse ?? currentVerse);
-  const verseNumbers = useMemo(() => listNumbersUpTo(getSurah(surah).verseCount), [surah]);
-  // The header and footer leave room for the first and last verse to reach the centre.
-  const edgeStyle = { minHeight: (height - MIN_BARS_HEIGHT_PX) / 2 - CENTER_OVERLAP_PX };
+  // The surah's heading is row 0, so a verse's number is also its row index.
+  const rowCount = getSurah(surah).verseCount + 2;
+  const rowIndexes = useMemo(() => [0, ...listNumbersUpTo(rowCount - 1)], [rowCount]);
 
   useImperativeHandle(ref, () => scroller, [scroller]);
 
@@ -92,7 +94,7 @@ export function VerseList({
 
   const reportHeadingVisibility = (offset: number): void =>
     onHeadingVisibilityChange(
-      offset < scroller.getHeaderHeight() - HEADING_NAME_INSET_PX[language],
+      offset < scroller.getFirstVerseTop() - HEADING_NAME_INSET_PX[language],
     );
 
   const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
@@ -104,12 +106,54 @@ export function VerseList({
 
   const handleReady = (): void => {
     scroller.handleReady();
+    startTransition(() => setDrawDistance(DRAW_DISTANCE_PX));
     reportHeadingVisibility(scroller.listRef.current?.getState().scroll ?? 0);
   };
 
   const handleUserScroll = (): void => {
     scroller.releaseAnchor();
     controller.handleUserScroll();
+  };
+
+  // With the heading as ListHeaderComponent, the list can wait 8 frames for a row that is off screen.
+  const getRowKind = (rowIndex: number): 'heading' | 'verse' | 'nextSurah' => {
+    if (rowIndex === 0) return 'heading';
+    return rowIndex === rowCount - 1 ? 'nextSurah' : 'verse';
+  };
+
+  const renderRow = ({ item: rowIndex }: { item: number }): ReactNode => {
+    switch (getRowKind(rowIndex)) {
+      case 'heading':
+        return (
+          <EdgeRow className="justify-end">
+            <SurahHeading
+              surah={surah}
+              displayMode={displayMode}
+              fontSize={fontSize}
+              onOpenSurah={onOpenSurah}
+            />
+          </EdgeRow>
+        );
+      case 'verse':
+        return (
+          <VerseCard
+            {...cardActions}
+            surah={surah}
+            verse={rowIndex}
+            displayMode={displayMode}
+            fontSize={fontSize}
+            isHighlighted={rowIndex === highlightedVerse}
+            isRecited={rowIndex === recitedVerse}
+            scroller={scroller}
+          />
+        );
+      case 'nextSurah':
+        return (
+          <EdgeRow>
+            <NextSurahCard surah={surah} onOpenSurah={onOpenSurah} />
+          </EdgeRow>
+        );
+    }
   };
 
   return (
@@ -127,22 +171,13 @@ export function VerseList({
         refScrollView={animatedScroll.scrollViewRef}
         style={LIST_STYLE}
         contentContainerStyle={CONTENT_STYLE}
-        data={verseNumbers}
+        data={rowIndexes}
         extraData={`${highlightedVerse} ${recitedVerse} ${displayMode} ${fontSize}`}
         keyExtractor={String}
-        renderItem={({ item: verse }) => (
-          <VerseCard
-            {...cardActions}
-            surah={surah}
-            verse={verse}
-            displayMode={displayMode}
-            fontSize={fontSize}
-            isHighlighted={verse === highlightedVerse}
-            isRecited={verse === recitedVerse}
-            scroller={scroller}
-          />
-        )}
+        renderItem={renderRow}
+        getItemType={getRowKind}
         recycleItems={false}
+        drawDistance={drawDistance}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         initialScrollIndex={getScrollTarget(initialVerse)}
         onReady={handleReady}
@@ -150,23 +185,7 @@ export function VerseList({
         onUserScroll={handleUserScroll}
         onScrollBeginDrag={() => controller.setContact('drag', true)}
         onScrollEndDrag={() => controller.setContact('drag', false)}
-        onMetricsChange={({ headerSize }) => scroller.handleHeaderResize(headerSize)}
         onItemSizeChanged={({ index }) => scroller.handleRowResize(index)}
-        ListHeaderComponent={
-          <View className="justify-end" style={edgeStyle}>
-            <SurahHeading
-              surah={surah}
-              displayMode={displayMode}
-              fontSize={fontSize}
-              onOpenSurah={onOpenSurah}
-            />
-          </View>
-        }
-        ListFooterComponent={
-          <View style={edgeStyle}>
-            <NextSurahCard surah={surah} onOpenSurah={onOpenSurah} />
-          </View>
-        }
       />
       {recitedVerse !== null && isSuspended && (
         <FollowButton onPress={controller.resumeFollowing} />

@@ -1,5 +1,5 @@
 import type { VerseLocation } from '@mathani/quran';
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useAppStore, useStores } from '@/stores/useAppStore';
 import {
@@ -25,7 +25,7 @@ export function useRecitationFollow(
 ): RecitationFollow {
   const { surah, verse } = initialLocation;
   const { playback } = useStores();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const recitedVerse = useAppStore('playback', (state) => getRecitedVerse(state, surah));
   const isVerseUnknown = useAppStore(
     'playback',
@@ -48,8 +48,9 @@ export function useRecitationFollow(
   useEffect(() => playback.subscribe(controller.handlePlaybackChange), [playback, controller]);
   useEffect(() => controller.dispose, [controller]);
   useEffect(() => {
-    if (isFocused) controller.syncList();
-  }, [controller, isFocused]);
+    controller.syncList();
+    return navigation.addListener('focus', controller.syncList);
+  }, [controller, navigation]);
 
   return { recitedVerse, isVerseUnknown, isSuspended, controller };
 }

@@ -1,6 +1,6 @@
 import type { DisplayMode, VerseLocation } from '@mathani/quran';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useStores } from '@/stores/useAppStore';
 
@@ -10,6 +10,7 @@ import { useStores } from '@/stores/useAppStore';
  */
 export function useSavedPosition({ surah, verse }: VerseLocation, displayMode: DisplayMode): void {
   const store = useStores().position;
+  const navigation = useNavigation();
   const previous = useRef({ surah, verse, displayMode });
 
   useEffect(() => {
@@ -21,14 +22,15 @@ export function useSavedPosition({ surah, verse }: VerseLocation, displayMode: D
     if (hasMoved || (hasModeChanged && isAtSavedVerse)) savePosition(previous.current);
   }, [store, surah, verse, displayMode]);
 
-  useFocusEffect(
-    useCallback(() => {
-      const { flushPosition } = store.getState();
-      const subscription = AppState.addEventListener('change', flushPosition);
-      return () => {
-        subscription.remove();
-        flushPosition();
-      };
-    }, [store]),
-  );
+  // `useFocusEffect` sets state on mount, which would render the whole Reader a second time.
+  useEffect(() => {
+    const { flushPosition } = store.getState();
+    const appStateSubscription = AppState.addEventListener('change', flushPosition);
+    const removeBlurListener = navigation.addListener('blur', flushPosition);
+    return () => {
+      appStateSubscription.remove();
+      removeBlurListener();
+      flushPosition();
+    };
+  }, [store, navigation]);
 }

@@ -1,4 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
+import { clampNumber } from '@mathani/quran';
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import { findRowAtOffset, getCenteringOffset, type Extent } from './scrollGeometry';
@@ -18,11 +19,10 @@ export interface VerseScroller {
   animateToVerse: (verse: number, progress?: number) => void;
   /** Stops any programmatic scrolling, because the user has taken over. */
   releaseAnchor: () => void;
-  getHeaderHeight: () => number;
+  getFirstVerseTop: () => number;
   handleReady: () => void;
   handleScroll: (offset: number) => void;
   handleViewportResize: () => void;
-  handleHeaderResize: (height: number) => void;
   handleRowResize: (rowIndex: number) => void;
 }
 
@@ -54,7 +54,6 @@ export function createVerseScroller({
   const textExtents: VerseScroller['textExtents'] = new Map();
 
   let currentVerse = initialVerse;
-  let headerHeight = 0;
   let isReady = false;
   /** While true, a layout change centres the current verse again. */
   let isAnchored = true;
@@ -107,11 +106,11 @@ export function createVerseScroller({
 
   async function animateToVerse(verse: number, progress = 0): Promise<void> {
     const state = isReady ? listRef.current?.getState() : undefined;
-    const heightWithGap = state?.sizeAtIndex(verse - 1);
+    const heightWithGap = state?.sizeAtIndex(verse);
     if (!state || !heightWithGap) return centerVerse(verse);
 
     const height = heightWithGap - ROW_GAP_PX;
-    const row = { top: headerHeight + state.positionAtIndex(verse - 1), height };
+    const row = { top: state.positionAtIndex(verse), height };
     const text = textExtents.get(verse) ?? { top: 0, height };
     const offset = getCenteringOffset(row, state.scrollLength, text.top + progress * text.height);
     const distance = Math.abs(offset - state.scroll);
@@ -141,7 +140,7 @@ export function createVerseScroller({
       activeScroll = null;
       animatedScroll.cancelScroll();
     },
-    getHeaderHeight: () => headerHeight,
+    getFirstVerseTop: () => listRef.current?.getState().positionAtIndex(1) ?? 0,
     handleReady() {
       isReady = true;
       restoreAnchor();
@@ -149,18 +148,14 @@ export function createVerseScroller({
     handleScroll(offset) {
       if (!listRef.current || !isReady || activeScroll) return;
       const { data, scrollLength, positionAtIndex } = listRef.current.getState();
-      const centerOffset = offset + scrollLength / 2 - headerHeight;
-      const verse = findRowAtOffset(centerOffset, data.length, positionAtIndex) + 1;
+      const rowIndex = findRowAtOffset(offset + scrollLength / 2, data.length, positionAtIndex);
+      const verse = clampNumber(rowIndex, 1, data.length - 2);
       if (verse !== currentVerse) isAnchored = false;
       setCurrentVerse(verse);
     },
     handleViewportResize: restoreAnchor,
-    handleHeaderResize(height) {
-      headerHeight = height;
-      restoreAnchor();
-    },
     handleRowResize(rowIndex) {
-      if (rowIndex < currentVerse) restoreAnchor();
+      if (rowIndex <= currentVerse) restoreAnchor();
     },
   };
 }
@@ -170,5 +165,5 @@ export function getScrollTarget(verse: number): {
   viewPosition: number;
   viewPositionFallback: 'start';
 } {
-  return { index: verse - 1, viewPosition: 0.5, viewPositionFallback: 'start' };
+  return { index: verse, viewPosition: 0.5, viewPositionFallback: 'start' };
 }
