@@ -70,7 +70,7 @@ export function SurahDistribution({
                 width={width}
                 formatValue={(count) => formatMessage('count.verses', { count })}
                 onSelectSurah={onSelectBar}
-                initialSurah={selectedSurah ?? 1}
+                focusedSurah={selectedSurah ?? 1}
                 highlightedSurah={selectedSurah}
               />
             )}

@@ -1,6 +1,6 @@
 import { findExtremeVerses, type ExtremeVerse, type StatsScope } from '@mathani/content/stats';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { openReader } from '@/components/navigation';
 import { useLocale } from '@/i18n/useLocale';
@@ -37,11 +37,7 @@ function ExtremeVerseLink({ label, verse }: { label: string; verse: ExtremeVerse
   );
 }
 
-export const ExtremeVerses = memo(function ExtremeVerses({
-  scope,
-}: {
-  scope: StatsScope;
-}): ReactNode {
+export function ExtremeVerses({ scope }: { scope: StatsScope }): ReactNode {
   const { formatMessage } = useLocale();
   const { longest, shortest } = findExtremeVerses(scope);
   return (
@@ -51,4 +47,4 @@ export const ExtremeVerses = memo(function ExtremeVerses({
       <ExtremeVerseLink label={formatMessage('stats.shortest')} verse={shortest} />
     </View>
   );
-});
+}

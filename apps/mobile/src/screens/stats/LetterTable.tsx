@@ -1,13 +1,13 @@
 import { getLetterTable, type StatsScope } from '@mathani/content/stats';
 import { sumNumbers } from '@mathani/quran/stats';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale';
 import { Text } from '@/ui/Text';
 import { LetterTableRow, NumberCell } from './LetterTableRow';
 import { SectionCard } from './SectionCard';
 
-export const LetterTable = memo(function LetterTable({ scope }: { scope: StatsScope }): ReactNode {
+export function LetterTable({ scope }: { scope: StatsScope }): ReactNode {
   const { formatMessage } = useLocale();
   const title = formatMessage('stats.letterTable');
   const rows = getLetterTable(scope);
@@ -55,4 +55,4 @@ export const LetterTable = memo(function LetterTable({ scope }: { scope: StatsSc
       )}
     </SectionCard>
   );
-});
+}

@@ -1,6 +1,6 @@
 import type { SurahMetric } from '@mathani/content/stats';
 import type { VerseLocation } from '@mathani/quran';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { Activity, useDeferredValue, useState, type ReactNode } from 'react';
 import { useLocale } from '@/i18n/useLocale';
 import { Selector } from '@/ui/Selector';
 import { SURAH_METRICS, VERSE_METRICS } from './metrics';
@@ -32,17 +32,28 @@ export function StatsCharts({
 
   // The second chart starts below the fold, so it renders after the first paint.
   const deferredVerseMetric = useDeferredValue(verseMetric);
-  const isLevelPainted = useDeferredValue(level) === level;
+  const deferredLevel = useDeferredValue(level);
+  const deferredSurah = useDeferredValue(location.surah);
 
-  // A new key remounts the chart, which scrolls it to the surah.
   const surahChart = (
-    <SurahChartCard
-      key={`${level}-${location.surah}`}
-      metric={metric}
-      surah={location.surah}
-      isSurahHighlighted={!isQuran}
+    <Activity key="surahs" mode={level === 'verse' ? 'hidden' : 'visible'}>
+      <SurahChartCard
+        metric={isQuran ? metric : deferredVerseMetric}
+        surah={deferredSurah}
+        isSurahHighlighted={!isQuran && deferredLevel === 'surah'}
+        width={width}
+        onSelectSurah={onSelectSurah}
+      />
+    </Activity>
+  );
+  const verseChart = (
+    <VerseChartCard
+      key="verses"
+      metric={isQuran ? deferredVerseMetric : verseMetric}
+      location={location}
+      hasSurahPicker={isQuran}
       width={width}
-      onSelectSurah={onSelectSurah}
+      onChangeLocation={onChangeLocation}
     />
   );
 
@@ -57,15 +68,7 @@ export function StatsCharts({
         value={metric}
         onChange={setSelectedMetric}
       />
-      {isQuran && surahChart}
-      <VerseChartCard
-        metric={isQuran ? deferredVerseMetric : verseMetric}
-        location={location}
-        hasSurahPicker={isQuran}
-        width={width}
-        onChangeLocation={onChangeLocation}
-      />
-      {level === 'surah' && isLevelPainted && surahChart}
+      {isQuran ? [surahChart, verseChart] : [verseChart, surahChart]}
     </>
   );
 }

@@ -1,12 +1,10 @@
 import type { VerseLocation } from '@mathani/quran';
-import { useCallback, useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { VerseRow } from '@/components/VerseRow';
 import { useLocale } from '@/i18n/useLocale';
 import { MeasuredView } from '@/ui/charts/MeasuredView';
 import { Selector } from '@/ui/Selector';
-import { ExtremeVerses } from './ExtremeVerses';
-import { LetterTable } from './LetterTable';
+import { ScopeDetails } from './ScopeDetails';
 import { ScopePicker } from './ScopePicker';
 import { StatsCharts } from './StatsCharts';
 import { TotalCards } from './TotalCards';
@@ -26,8 +24,6 @@ export function StatsReport({ initialLevel, initialLocation }: StatsReportProps)
   // One location serves the surah level, the verse level and the line chart's selection.
   const [location, setLocation] = useState(initialLocation);
   const scope = useStatsScope(level, location);
-  // The last two sections start below the fold, so they render after the first paint.
-  const deferredScope = useDeferredValue(scope);
 
   const openSurahStats = useCallback((surah: number): void => {
     setLevel('surah');
@@ -54,12 +50,7 @@ export function StatsReport({ initialLevel, initialLocation }: StatsReportProps)
         onChangeLocation={setLocation}
         onSelectSurah={openSurahStats}
       />
-      {level === 'verse' ? (
-        <VerseRow location={location} displayMode="ar" />
-      ) : (
-        <ExtremeVerses scope={deferredScope} />
-      )}
-      <LetterTable scope={deferredScope} />
+      <ScopeDetails scope={scope} />
     </>
   );
 

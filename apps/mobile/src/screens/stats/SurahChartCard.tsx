@@ -29,7 +29,7 @@ export const SurahChartCard = memo(function SurahChartCard({
         values={listSurahValues(metric)}
         width={getCardContentWidth(width)}
         formatValue={(count) => formatMessage(METRIC_UNIT_KEYS[metric], { count })}
-        initialSurah={surah}
+        focusedSurah={surah}
         highlightedSurah={isSurahHighlighted ? surah : undefined}
         onSelectSurah={onSelectSurah}
       />

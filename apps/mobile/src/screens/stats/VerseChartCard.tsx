@@ -11,21 +11,39 @@ import { useSheet } from '@/ui/useSheet';
 import { METRIC_UNIT_KEYS } from './metrics';
 import { getCardContentWidth, SectionCard } from './SectionCard';
 
-interface VerseChartCardProps {
+interface VerseChartProps {
   metric: VerseMetric;
   location: VerseLocation;
-  hasSurahPicker: boolean;
   width: number;
   onChangeLocation: (location: VerseLocation) => void;
 }
 
-export const VerseChartCard = memo(function VerseChartCard({
+interface VerseChartCardProps extends VerseChartProps {
+  hasSurahPicker: boolean;
+}
+
+const VerseChart = memo(function VerseChart({
   metric,
   location,
-  hasSurahPicker,
   width,
   onChangeLocation,
-}: VerseChartCardProps): ReactNode {
+}: VerseChartProps): ReactNode {
+  const { formatMessage } = useLocale();
+  const { surah } = location;
+  return (
+    <VerseLineChart
+      values={listVerseValues({ level: 'surah', surah }, metric)}
+      width={getCardContentWidth(width)}
+      formatValue={(count) => formatMessage(METRIC_UNIT_KEYS[metric], { count })}
+      selectedVerse={location.verse}
+      onSelectVerse={(verse) => onChangeLocation({ surah, verse })}
+      onOpenSelectedVerse={() => openReader(location)}
+    />
+  );
+});
+
+export function VerseChartCard({ hasSurahPicker, ...chartProps }: VerseChartCardProps): ReactNode {
+  const { metric, location, onChangeLocation } = chartProps;
   const { formatMessage, getSurahName } = useLocale();
   const pickerSheet = useSheet();
   const { surah } = location;
@@ -44,18 +62,11 @@ export const VerseChartCard = memo(function VerseChartCard({
         )
       }
     >
-      <VerseLineChart
-        values={listVerseValues({ level: 'surah', surah }, metric)}
-        width={getCardContentWidth(width)}
-        formatValue={(count) => formatMessage(METRIC_UNIT_KEYS[metric], { count })}
-        selectedVerse={location.verse}
-        onSelectVerse={(verse) => onChangeLocation({ surah, verse })}
-        onOpenSelectedVerse={() => openReader(location)}
-      />
+      <VerseChart {...chartProps} />
       <SurahPickerSheet
         control={pickerSheet}
         onSelect={(selectedSurah) => onChangeLocation({ surah: selectedSurah, verse: 1 })}
       />
     </SectionCard>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { getElement, SURAH_COUNT } from '@mathani/quran';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLocale } from '@/i18n/useLocale';
 import { Text } from '../Text';
@@ -26,8 +26,8 @@ interface SurahBarChartProps {
   /** Adds the unit to a value for screen readers, as in `29 words`. */
   formatValue: (value: number) => string;
   onSelectSurah: (surah: number) => void;
-  /** The surah that is in view when the chart mounts. */
-  initialSurah?: number;
+  /** The chart scrolls to this surah on mount, and when it or `highlightedSurah` changes. */
+  focusedSurah?: number;
   highlightedSurah?: number | undefined;
 }
 
@@ -47,7 +47,7 @@ function NonEmptyBarChart({
   width,
   formatValue,
   onSelectSurah,
-  initialSurah = 1,
+  focusedSurah = 1,
   highlightedSurah,
 }: SurahBarChartProps): ReactNode {
   const { language, formatMessage, getSurahName } = useLocale();
@@ -60,10 +60,13 @@ function NonEmptyBarChart({
     getCenteringStartIndex(findNearestBarIndex(bars, surah), layout);
   const { startIndex, endIndex, scrollToIndex, scrollViewProps } = useColumnScroll(
     layout,
-    getStartIndexAround(initialSurah),
+    getStartIndexAround(focusedSurah),
   );
   const scrollByPages = (pageCount: number): void =>
     scrollToIndex(startIndex + pageCount * pageSize);
+
+  const showFocusedSurah = useEffectEvent(() => scrollToIndex(getStartIndexAround(focusedSurah)));
+  useLayoutEffect(() => showFocusedSurah(), [focusedSurah, highlightedSurah]);
 
   // The first paint of new values needs only the visible columns.
   const overscanCount = useDeferredValue(values, []) === values ? OVERSCAN_COUNT : 0;

@@ -1,5 +1,5 @@
 import { clampNumber } from '@mathani/quran';
-import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import { Platform, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useLocale } from '@/i18n/useLocale';
 import { getVisibleRange, type ColumnLayout, type ColumnRange } from './barGeometry';
@@ -33,12 +33,6 @@ export function useColumnScroll(layout: ColumnLayout, initialStartIndex: number)
     updateRange(scrollDistance);
     ref.current?.scrollTo({ x: convertScrollOffset(scrollDistance, context), animated: false });
   };
-
-  // The browser reports the content size a frame late, and that frame would show no columns.
-  const scrollBeforeFirstPaint = useEffectEvent(() => {
-    if (context.isWeb) scrollToIndex(startIndex);
-  });
-  useLayoutEffect(() => scrollBeforeFirstPaint(), []);
 
   return {
     startIndex,
