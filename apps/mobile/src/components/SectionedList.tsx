@@ -1,5 +1,5 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import { useLayoutEffect, useMemo, type ReactNode, type RefObject } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo, type ReactNode, type RefObject } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { LIST_KEYBOARD_PROPS } from './listKeyboardProps';
 
@@ -22,6 +22,9 @@ interface SectionedListProps<Row> extends Pick<LegendListProps<Row>, ForwardedPr
 
 const LIST_STYLE: ViewStyle = { flex: 1 };
 
+/** More rows than the tallest window shows. */
+const FIRST_PAINT_ROW_COUNT = 40;
+
 const getRowKind = ({ kind }: { kind: string }): string => kind;
 
 /** A list under a query field. Rows of kind `heading` stick to its top. */
@@ -33,9 +36,16 @@ export function SectionedList<Row extends { kind: string }>({
   renderRow,
   ...props
 }: SectionedListProps<Row>): ReactNode {
+  // The list computes the position of every row, so it gets the later ones after the first paint.
+  const isPainted = useDeferredValue(rows, []) === rows;
+  const isTruncated = !isPainted && rows.length > FIRST_PAINT_ROW_COUNT;
+  const listedRows = useMemo(
+    () => (isTruncated ? rows.slice(0, FIRST_PAINT_ROW_COUNT) : rows),
+    [isTruncated, rows],
+  );
   const headingIndexes = useMemo(
-    () => rows.flatMap(({ kind }, index) => (kind === 'heading' ? [index] : [])),
-    [rows],
+    () => listedRows.flatMap(({ kind }, index) => (kind === 'heading' ? [index] : [])),
+    [listedRows],
   );
 
   useLayoutEffect(() => {
@@ -51,7 +61,7 @@ export function SectionedList<Row extends { kind: string }>({
         {...LIST_KEYBOARD_PROPS}
         ref={listRef}
         style={LIST_STYLE}
-        data={rows}
+        data={listedRows}
         dataKey={dataKey}
         renderItem={({ item }) => renderRow(item)}
         getItemType={getRowKind}
