@@ -16,11 +16,13 @@ export const getButton = (scope: Page | Locator, name: string | RegExp) =>
 export const pressButton = (scope: Page | Locator, name: string | RegExp) =>
   getButton(scope, name).click();
 
-export const selectOption = (page: Page, groupName: string, name: string) =>
+export const getOption = (page: Page, groupName: string, name: string) =>
   page
     .getByRole('radiogroup', { name: groupName, exact: true })
-    .getByRole('radio', { name, exact: true })
-    .click();
+    .getByRole('radio', { name, exact: true });
+
+export const selectOption = (page: Page, groupName: string, name: string) =>
+  getOption(page, groupName, name).click();
 
 export const readClipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 
