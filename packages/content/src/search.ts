@@ -1,3 +1,4 @@
+import { getElement } from '@mathani/quran';
 import {
   createQueryContext,
   findSearchHelp,
@@ -46,5 +47,9 @@ export function prepareSearch(): void {
   findGoToTargets(nameEn);
   getSearchHelp({ query: `${nameEn} ${nameAr}`, scope: 'both', mode: 'words' });
   // The commonest two-letter prefixes have the most postings to decode.
-  for (const query of ['ال', 'th']) searchQuran({ query, scope: 'both', mode: 'words' });
+  for (const query of ['ال', 'th']) {
+    const outcome = searchQuran({ query, scope: 'both', mode: 'words' });
+    // The first highlight decodes the table of token offsets.
+    if ('total' in outcome) outcome.getHighlights(getElement(outcome.verseIndexes, 0));
+  }
 }

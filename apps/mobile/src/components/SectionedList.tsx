@@ -34,10 +34,11 @@ export function SectionedList<Row extends { kind: string }>({
   dataKey,
   rows,
   renderRow,
+  ListFooterComponent,
   ...props
 }: SectionedListProps<Row>): ReactNode {
   // The list computes the position of every row, so it gets the later ones after the first paint.
-  const isPainted = useDeferredValue(rows, []) === rows;
+  const isPainted = useDeferredValue(rows) === rows;
   const isTruncated = !isPainted && rows.length > FIRST_PAINT_ROW_COUNT;
   const listedRows = useMemo(
     () => (isTruncated ? rows.slice(0, FIRST_PAINT_ROW_COUNT) : rows),
@@ -66,6 +67,7 @@ export function SectionedList<Row extends { kind: string }>({
         renderItem={({ item }) => renderRow(item)}
         getItemType={getRowKind}
         stickyHeaderIndices={headingIndexes}
+        ListFooterComponent={isTruncated ? null : ListFooterComponent}
         recycleItems
         showImmediately
       />
