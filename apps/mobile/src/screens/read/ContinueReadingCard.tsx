@@ -1,6 +1,6 @@
 import { getSurah, getVerseDivisions } from '@mathani/content';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { openReader } from '@/components/navigation';
 import { useLocale } from '@/i18n/useLocale';
@@ -13,7 +13,8 @@ import { Touchable } from '@/ui/Touchable';
 
 export function ContinueReadingCard(): ReactNode {
   const { language, formatMessage, getSurahName } = useLocale();
-  const position = useAppStore('position', (state) => state.position);
+  // The position changes only as the Reader opens or scrolls, and the Reader must render first.
+  const position = useDeferredValue(useAppStore('position', (state) => state.position));
   if (!position) return null;
 
   const { nameAr, verseCount } = getSurah(position.surah);
