@@ -49,6 +49,21 @@ function recordCenteringErrors(page, verseId) {
   }, `verse-card-${verseId}`);
 }
 
+/** Counts the frames in which the list is mounted but the card is not visible. */
+function recordBlankFrames(page, verseId) {
+  return page.evaluateHandle((testId) => {
+    const frames = { count: 0 };
+    const checkFrame = () => {
+      const card = document.querySelector(`[data-testid="${testId}"]`);
+      if (card?.checkVisibility({ opacityProperty: true })) return;
+      if (document.querySelector('[data-testid="verse-list"]')) frames.count += 1;
+      requestAnimationFrame(checkFrame);
+    };
+    checkFrame();
+    return frames;
+  }, `verse-card-${verseId}`);
+}
+
 async function goToVerse(page, surahQuery, verseText) {
   await pressButton(page, /^Go to verse/);
   await pressButton(page, /^Surah:/);
@@ -185,6 +200,37 @@ test.describe('centring', () => {
     await goToVerse(page, '2', '40');
     await expectVerseCentered(page, '2:40');
   });
+});
+
+test.describe('rows', () => {
+  for (const verseId of ['1:1', '18:1', '7:50']) {
+    test(`shows ${verseId} within 5 frames in a tall window`, async ({ page }) => {
+      await page.setViewportSize({ width: 1024, height: 1366 });
+      await page.goto('/');
+      const frames = await recordBlankFrames(page, verseId);
+      await goToVerse(page, ...verseId.split(':'));
+      await expectVerseCentered(page, verseId);
+      expect((await frames.jsonValue()).count).toBeLessThanOrEqual(5);
+    });
+  }
+
+  test('mounts cards below the viewport before the user scrolls', async ({ page }) => {
+    await openReaderAt(page, '1:1');
+    await expect(getVerseCard(page, '1:4')).toBeAttached();
+    await expect(getVerseCard(page, '1:4')).not.toBeInViewport();
+  });
+
+  for (const [edge, scrollDistance, expectedVerseId] of [
+    ['start', -5000, '108:1'],
+    ['end', 5000, '108:3'],
+  ]) {
+    test(`highlights ${expectedVerseId} at the ${edge} of the list`, async ({ page }) => {
+      await openReaderAt(page, '108:2');
+      await page.mouse.move(195, 400);
+      await page.mouse.wheel(0, scrollDistance);
+      await expect.poll(() => getHighlightedVerseId(page)).toBe(expectedVerseId);
+    });
+  }
 });
 
 test.describe('moving between surahs', () => {

@@ -63,6 +63,23 @@ test('the verse level counts the verse chosen in the picker', async ({ page }) =
   await expect(page.getByTestId('verse-row-1:7')).toBeVisible();
 });
 
+for (const level of ['Surah', 'Whole Quran']) {
+  test(`the bar chart shows the verse's surah on changing to ${level}`, async ({ page }) => {
+    await page.goto('/verse-stats?verse=55:13');
+    await selectOption(page, 'Level', level);
+    await page.getByTestId('bar-columns').scrollIntoViewIfNeeded();
+    await expect(getBar(page, 55)).toBeInViewport({ ratio: 0.95 });
+  });
+}
+
+test('the bar chart scrolls to a surah chosen in the picker', async ({ page }) => {
+  await page.goto('/stats');
+  await selectOption(page, 'Level', 'Surah');
+  await chooseSurah(page, 'Al-Kahf');
+  await page.getByTestId('bar-columns').scrollIntoViewIfNeeded();
+  await expect(getBar(page, 18)).toBeInViewport({ ratio: 0.95 });
+});
+
 test("Stats in a verse's actions opens its level, and Back returns to the Reader", async ({
   page,
 }) => {
