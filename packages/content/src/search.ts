@@ -1,4 +1,4 @@
-import { getElement } from '@mathani/quran';
+import { getElement, type Language } from '@mathani/quran';
 import {
   createQueryContext,
   findSearchHelp,
@@ -8,13 +8,12 @@ import {
   type SearchHelp,
   type SearchOutcome,
   type SearchRequest,
-  type TextLanguage,
   type WordFormAnalysis,
 } from '@mathani/quran/search';
 import { findGoToTargets, resolveReference } from './references';
 import { getSurah, getVerseIndex, SURAHS } from './surahs';
 
-function loadIndex(language: TextLanguage): EncodedIndex {
+function loadIndex(language: Language): EncodedIndex {
   return language === 'ar'
     ? (require('../generated/search-ar.json') as EncodedIndex)
     : (require('../generated/search-en.json') as EncodedIndex);

@@ -2,6 +2,7 @@ import {
   formatVerseId,
   getElement,
   normalizeArabicText,
+  type Language,
   type Verse,
   type VerseLocation,
 } from '@mathani/quran';
@@ -9,10 +10,10 @@ import { getVerseCounts } from './counts';
 import { getVerseIndex } from './surahs';
 
 /** One surah's verses in each language, in order. */
-export type SurahTexts = Record<'ar' | 'en', readonly string[]>;
+export type SurahTexts = Record<Language, readonly string[]>;
 
 /** The shown text. It loads the verse's surah and no other. */
-export function getVerseText({ surah, verse }: VerseLocation, language: keyof SurahTexts): string {
+export function getVerseText({ surah, verse }: VerseLocation, language: Language): string {
   const loaders = require('../generated/texts/index.js') as (() => SurahTexts)[];
   const loadTexts = getElement(loaders, surah - 1);
   return getElement(loadTexts()[language], verse - 1);

@@ -7,7 +7,9 @@ export interface VerseLocation {
   verse: number;
 }
 
-export type DisplayMode = 'ar' | 'en' | 'both';
+export type Language = 'ar' | 'en';
+
+export type DisplayMode = Language | 'both';
 
 export type Revelation = 'meccan' | 'medinan';
 

@@ -1,4 +1,4 @@
-import type { Language } from './types';
+import type { Language } from '@mathani/quran';
 
 const FIRST_LETTER =
   /([\u0621-\u064A\u066E-\u06D3\uFB50-\uFDFB\uFE70-\uFEFC])|[A-Za-z\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u024F]/;

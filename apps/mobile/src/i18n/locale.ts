@@ -1,8 +1,8 @@
 import { getSurah } from '@mathani/content';
-import type { VerseLocation } from '@mathani/quran';
+import type { Language, VerseLocation } from '@mathani/quran';
 import { ar, en } from 'make-plural/cardinals';
 import { MESSAGES, type MessageKey } from './messages';
-import type { Language, Message, MessageParameters } from './types';
+import type { Message, MessageParameters } from './types';
 
 export interface Locale {
   language: Language;

@@ -1,6 +1,5 @@
+import type { Language } from '@mathani/quran';
 import type { PluralCategory } from 'make-plural';
-
-export type Language = 'ar' | 'en';
 
 /** The form is selected by the `count` parameter, and a missing form falls back to `other`. */
 type PluralForms = Partial<Record<PluralCategory, string>> & { other: string };

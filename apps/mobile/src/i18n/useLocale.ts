@@ -1,6 +1,6 @@
+import type { Language } from '@mathani/quran';
 import { createContext, use } from 'react';
 import { createLocale, type Locale } from './locale';
-import type { Language } from './types';
 
 const LOCALES = { ar: createLocale('ar'), en: createLocale('en') };
 

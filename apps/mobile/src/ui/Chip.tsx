@@ -1,7 +1,7 @@
+import type { Language } from '@mathani/quran';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Language } from '@/i18n/types';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';

@@ -1,6 +1,6 @@
+import type { Language } from '@mathani/quran';
 import { use, type ReactNode } from 'react';
 import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
-import type { Language } from '@/i18n/types';
 import { useLocale } from '@/i18n/useLocale';
 import { ColorSchemeContext, type ColorRole } from '@/theme/palette';
 import { ALIGNMENT_STYLES, COLOR_STYLES, FONT_STYLES, SIZE_STYLES } from '@/theme/textStyles';

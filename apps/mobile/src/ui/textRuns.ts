@@ -1,5 +1,4 @@
-import { isArabicWord, splitTokens } from '@mathani/quran';
-import type { Language } from '@/i18n/types';
+import { isArabicWord, splitTokens, type Language } from '@mathani/quran';
 
 interface TextRun {
   text: string;

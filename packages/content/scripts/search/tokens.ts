@@ -1,11 +1,10 @@
-import { getElement, splitTokens } from '@mathani/quran';
+import { getElement, splitTokens, type Language } from '@mathani/quran';
 import {
   extractWords,
   SpellingTier,
   type IndexedForm,
   type IndexedToken,
   type JoinedForm,
-  type TextLanguage,
 } from '@mathani/quran/search';
 import type { Sources } from '../sources';
 import { alignSpellings, isIrregularJoin, type AlignedToken } from './alignment';
@@ -84,7 +83,7 @@ function createEnglishToken(token: string, tokenIndex: number, tokens: string[])
 }
 
 /** For each language, the tokens of each verse with their index keys. */
-export function tokenizeSources(sources: Sources): Record<TextLanguage, IndexedToken[][]> {
+export function tokenizeSources(sources: Sources): Record<Language, IndexedToken[][]> {
   // Three words in four repeat an earlier one, and deriving Arabic keys dominates the build time.
   const arabicTokens = new Map<string, IndexedToken>();
   const getArabicToken = (alignedToken: AlignedToken): IndexedToken => {

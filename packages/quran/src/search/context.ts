@@ -1,8 +1,7 @@
 import type { ReferenceResolver } from '../reference/resolver';
-import type { Surah, VerseLocation } from '../types';
+import type { Language, Surah, VerseLocation } from '../types';
 import type { EncodedIndex } from './indexFormat';
 import { TextIndex } from './textIndex';
-import type { TextLanguage } from './types';
 import { WordMatcher } from './wordMatcher';
 
 export interface SearchSources extends Pick<
@@ -12,15 +11,15 @@ export interface SearchSources extends Pick<
   surahs: readonly Surah[];
   getVerseIndex: (location: VerseLocation) => number;
   /** Called once for a language, when a query first has a word in it. */
-  loadIndex: (language: TextLanguage) => EncodedIndex;
+  loadIndex: (language: Language) => EncodedIndex;
 }
 
 export interface QueryContext extends SearchSources {
-  getMatcher: (language: TextLanguage) => WordMatcher;
+  getMatcher: (language: Language) => WordMatcher;
 }
 
 export function createQueryContext(sources: SearchSources): QueryContext {
-  const matchers: Partial<Record<TextLanguage, WordMatcher>> = {};
+  const matchers: Partial<Record<Language, WordMatcher>> = {};
   return {
     ...sources,
     getMatcher: (language) =>

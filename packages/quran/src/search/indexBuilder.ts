@@ -1,7 +1,7 @@
+import type { Language } from '../types';
 import { encodeAscending, encodeTable } from './encoding';
 import { createKeyEntry, type EncodedIndex, type KeyProperties } from './indexFormat';
 import { POSITIONS_PER_VERSE } from './spans';
-import type { TextLanguage } from './types';
 
 export interface FormKey extends KeyProperties {
   key: string;
@@ -51,7 +51,7 @@ function encodeKeys(
 
 /** `verses` holds the tokens of each verse, by verse index. Runs in the content build only. */
 export function buildIndex(
-  language: TextLanguage,
+  language: Language,
   verses: readonly (readonly IndexedToken[])[],
 ): EncodedIndex {
   const occurrencesByForm = new Map<string, FormOccurrences>();

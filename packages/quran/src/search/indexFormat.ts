@@ -1,4 +1,4 @@
-import type { TextLanguage } from './types';
+import type { Language } from '../types';
 
 /** A lookup at one tier accepts the keys of that tier and of the lower ones. */
 export const SpellingTier = {
@@ -52,7 +52,7 @@ export function isStemEntry(entry: KeyEntry): boolean {
 
 /** The bundled index of one language. Each array is the output of `encodeTable`. */
 export interface EncodedIndex {
-  language: TextLanguage;
+  language: Language;
   verseCount: number;
   keyCount: number;
   /** Sorted. */

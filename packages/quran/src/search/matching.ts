@@ -1,9 +1,10 @@
+import type { Language } from '../types';
 import { Clause, intersectClauses } from './clause';
 import type { QueryContext } from './context';
 import { SpellingTier } from './indexFormat';
 import { hadCitation, removeCitations, splitPastedVerses } from './pastedText';
 import { matchIgnoringSpaces, matchPhrase } from './phrase';
-import type { SearchRequest, SearchScope, TextLanguage } from './types';
+import type { SearchRequest, SearchScope } from './types';
 import type { WordMatcher, WordRules } from './wordMatcher';
 import { extractQueryWords, getWordLanguage, hasMushafMarks, joinHyphenatedWords } from './words';
 
@@ -14,7 +15,7 @@ export interface Conjunction {
   verseIndexes: readonly number[];
 }
 
-const LANGUAGES: readonly TextLanguage[] = ['ar', 'en'];
+const LANGUAGES: readonly Language[] = ['ar', 'en'];
 
 export function createConjunction(clauses: readonly Clause[]): Conjunction {
   return { clauses, verseIndexes: intersectClauses(clauses) };
@@ -24,7 +25,7 @@ function hasMatches({ verseIndexes }: Conjunction): boolean {
   return verseIndexes.length > 0;
 }
 
-export function isInScope(language: TextLanguage, scope: SearchScope): boolean {
+export function isInScope(language: Language, scope: SearchScope): boolean {
   return scope === 'both' || scope === language;
 }
 

@@ -1,8 +1,9 @@
+import type { Language } from '../types';
 import type { Clause } from './clause';
 import type { QueryContext } from './context';
 import { applyFormFilters, narrowVerses, sliceSurahVerses } from './filters';
 import { matchText } from './matching';
-import type { Highlights, SearchError, SearchOutcome, SearchRequest, TextLanguage } from './types';
+import type { Highlights, SearchError, SearchOutcome, SearchRequest } from './types';
 import { countVisibleCharacters } from './words';
 
 const MIN_QUERY_LENGTH = 2;
@@ -20,7 +21,7 @@ function sortDistinct(values: readonly number[]): number[] {
 }
 
 export function collectHighlights(clauses: readonly Clause[], verseIndex: number): Highlights {
-  const listTokenIndexes = (language: TextLanguage): number[] =>
+  const listTokenIndexes = (language: Language): number[] =>
     sortDistinct(
       Array.from(new Set(clauses))
         .filter(({ index }) => index.language === language)

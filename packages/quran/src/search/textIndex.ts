@@ -1,11 +1,11 @@
+import type { Language } from '../types';
 import { decodeAscending, StringTable } from './encoding';
 import type { EncodedIndex, KeyEntry } from './indexFormat';
 import { POSITIONS_PER_VERSE, sliceByValue, SPAN_RADIX } from './spans';
-import type { TextLanguage } from './types';
 
 /** Reads one language's `EncodedIndex`. Each part is decoded when a query first needs it. */
 export class TextIndex {
-  readonly language: TextLanguage;
+  readonly language: Language;
   readonly verseCount: number;
   readonly keys: StringTable;
   readonly formTexts: StringTable;

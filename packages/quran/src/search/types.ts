@@ -1,9 +1,7 @@
 import type { ReferenceFailure } from '../reference/types';
-import type { Revelation } from '../types';
+import type { Language, Revelation } from '../types';
 
-export type TextLanguage = 'ar' | 'en';
-
-export type SearchScope = TextLanguage | 'both';
+export type SearchScope = Language | 'both';
 
 export type SearchMode = 'words' | 'phrase' | 'ref';
 
@@ -30,7 +28,7 @@ export type SearchError =
   | ReferenceFailure;
 
 /** Ascending token indexes in each of a verse's two texts. */
-export type Highlights = Record<TextLanguage, number[]>;
+export type Highlights = Record<Language, number[]>;
 
 export interface SurahCount {
   surah: number;

@@ -1,15 +1,16 @@
+import type { Language } from '../types';
 import { intersectClauses, type Clause, type FormMatch } from './clause';
 import type { QueryContext } from './context';
 import { applyFormFilters, findInnerMatches, narrowVerses } from './filters';
 import { matchText } from './matching';
 import { validateQuery } from './search';
 import { getSpanVerse } from './spans';
-import type { SearchFilters, SearchRequest, TextLanguage } from './types';
+import type { SearchFilters, SearchRequest } from './types';
 
 export interface WordForm {
   /** The everyday spelling, without vowel signs. It identifies the form in `SearchFilters`. */
   text: string;
-  language: TextLanguage;
+  language: Language;
   /** Counted in the verses that meet the rest of the request, whether or not the form is enabled. */
   occurrenceCount: number;
   /** The form only holds the query word further inside, so it is disabled unless included. */

@@ -1,4 +1,4 @@
-import type { TextLanguage } from './types';
+import type { Language } from '../types';
 
 /** Anything but printable ASCII and the Arabic letters of an Arabic keyboard. */
 const UNUSUAL_CHARACTER = /[^ -~ء-غف-ي]/;
@@ -103,7 +103,7 @@ export function extractQueryWords(query: string): string[] {
 }
 
 /** `word` must come from `extractWords`, which never mixes scripts in a word. */
-export function getWordLanguage(word: string): TextLanguage {
+export function getWordLanguage(word: string): Language {
   return word >= '\u0600' && word < '\u0700' ? 'ar' : 'en';
 }
 

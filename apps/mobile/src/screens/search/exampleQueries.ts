@@ -1,6 +1,7 @@
-import type { SearchMode, SearchScope, TextLanguage } from '@mathani/quran/search';
+import type { Language } from '@mathani/quran';
+import type { SearchMode, SearchScope } from '@mathani/quran/search';
 
-const EXAMPLE_QUERIES: Record<SearchMode, Record<TextLanguage, string[]>> = {
+const EXAMPLE_QUERIES: Record<SearchMode, Record<Language, string[]>> = {
   words: { ar: ['رحمة', 'الصلاة'], en: ['patience'] },
   phrase: { ar: ['رب العالمين'], en: ['straight path'] },
   ref: { ar: ['٢:٢٥٥', 'الكهف', 'الجزء ٣٠'], en: ['2:255', 'Al-Kahf', 'Juz 30'] },
