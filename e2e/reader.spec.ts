@@ -129,6 +129,8 @@ test.describe('centring', () => {
       const errors = await recordCenteringErrors(page, verseId);
       await goToVerse(page, ...verseId.split(':'));
       await expectVerseCentered(page, verseId);
+      // The rows around the viewport mount within these frames.
+      await page.waitForFunction(({ length }) => length >= 30, errors);
       expect(Math.max(...(await errors.jsonValue()))).toBeLessThanOrEqual(4);
     });
 

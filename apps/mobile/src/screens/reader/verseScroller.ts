@@ -155,7 +155,10 @@ export function createVerseScroller({
     },
     handleViewportResize: restoreAnchor,
     handleRowResize(rowIndex) {
-      if (rowIndex <= currentVerse) restoreAnchor();
+      // The list itself compensates for a row above the viewport, and a scroll would race with that.
+      const firstVisibleIndex = listRef.current?.getState().start ?? 0;
+      if (rowIndex >= Math.min(firstVisibleIndex, currentVerse) && rowIndex <= currentVerse)
+        restoreAnchor();
     },
   };
 }
