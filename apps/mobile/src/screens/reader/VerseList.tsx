@@ -1,6 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { getSurah } from '@mathani/content';
-import { listNumbersUpTo, type DisplayMode, type VerseLocation } from '@mathani/quran';
+import type { DisplayMode, VerseLocation } from '@mathani/quran';
 import {
   startTransition,
   useImperativeHandle,
@@ -23,6 +22,7 @@ import { useAppStore } from '@/stores/useAppStore';
 import { EdgeRow } from './EdgeRow';
 import { FollowButton } from './FollowButton';
 import { NextSurahCard } from './NextSurahCard';
+import { getRowKind, listRows, type Row } from './rows';
 import { SurahHeading } from './SurahHeading';
 import { useAnimatedScroll } from './useAnimatedScroll';
 import { useRecitationFollow } from './useRecitationFollow';
@@ -82,9 +82,7 @@ export function VerseList({
     scroller,
   );
   const highlightedVerse = isVerseUnknown ? null : (recitedVerse ?? currentVerse);
-  // The surah's heading is row 0, so a verse's number is also its row index.
-  const rowCount = getSurah(surah).verseCount + 2;
-  const rowIndexes = useMemo(() => [0, ...listNumbersUpTo(rowCount - 1)], [rowCount]);
+  const rows = useMemo(() => listRows(surah), [surah]);
 
   useImperativeHandle(ref, () => scroller, [scroller]);
 
@@ -115,45 +113,38 @@ export function VerseList({
     controller.handleUserScroll();
   };
 
-  // With the heading as ListHeaderComponent, the list can wait 8 frames for a row that is off screen.
-  const getRowKind = (rowIndex: number): 'heading' | 'verse' | 'nextSurah' => {
-    if (rowIndex === 0) return 'heading';
-    return rowIndex === rowCount - 1 ? 'nextSurah' : 'verse';
-  };
-
-  const renderRow = ({ item: rowIndex }: { item: number }): ReactNode => {
-    switch (getRowKind(rowIndex)) {
-      case 'heading':
-        return (
-          <EdgeRow className="justify-end">
-            <SurahHeading
-              surah={surah}
-              displayMode={displayMode}
-              fontSize={fontSize}
-              onOpenSurah={onOpenSurah}
-            />
-          </EdgeRow>
-        );
-      case 'verse':
-        return (
-          <VerseCard
-            {...cardActions}
+  const renderRow = ({ item: row }: { item: Row }): ReactNode => {
+    if (row === 'heading') {
+      return (
+        <EdgeRow className="justify-end">
+          <SurahHeading
             surah={surah}
-            verse={rowIndex}
             displayMode={displayMode}
             fontSize={fontSize}
-            isHighlighted={rowIndex === highlightedVerse}
-            isRecited={rowIndex === recitedVerse}
-            scroller={scroller}
+            onOpenSurah={onOpenSurah}
           />
-        );
-      case 'nextSurah':
-        return (
-          <EdgeRow>
-            <NextSurahCard surah={surah} onOpenSurah={onOpenSurah} />
-          </EdgeRow>
-        );
+        </EdgeRow>
+      );
     }
+    if (row === 'nextSurah') {
+      return (
+        <EdgeRow>
+          <NextSurahCard surah={surah} onOpenSurah={onOpenSurah} />
+        </EdgeRow>
+      );
+    }
+    return (
+      <VerseCard
+        {...cardActions}
+        surah={surah}
+        verse={row}
+        displayMode={displayMode}
+        fontSize={fontSize}
+        isHighlighted={row === highlightedVerse}
+        isRecited={row === recitedVerse}
+        scroller={scroller}
+      />
+    );
   };
 
   return (
@@ -171,7 +162,7 @@ export function VerseList({
         refScrollView={animatedScroll.scrollViewRef}
         style={LIST_STYLE}
         contentContainerStyle={CONTENT_STYLE}
-        data={rowIndexes}
+        data={rows}
         extraData={`${highlightedVerse} ${recitedVerse} ${displayMode} ${fontSize}`}
         keyExtractor={String}
         renderItem={renderRow}
