@@ -55,7 +55,7 @@ module.exports = typescript.config(
     rules: {
       eqeqeq: 'error',
       // Metro evaluates a required JSON module on first use, which keeps content out of start-up.
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.json$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.json$', '/generated/'] }],
     },
   },
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
