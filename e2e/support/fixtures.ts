@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { serveBuild } from './staticServer';
 
 const LOCAL_URL = /^(data:|blob:|http:\/\/127\.0\.0\.1:)/;
+const SLIDING_SHEET = '[aria-modal] [style*="translateY"]:not([style*="translateY(0px)"]):has(h1)';
 
 export const test = base.extend({
   /** Which entry point's web export to serve: 'production' or 'dev'. */
@@ -19,6 +20,12 @@ export const test = base.extend({
   storageState: async ({ baseURL, savedSettings }, use) => {
     const localStorage = [{ name: 'mathani/v1/settings', value: JSON.stringify(savedSettings) }];
     await use({ cookies: [], origins: savedSettings ? [{ origin: baseURL, localStorage }] : [] });
+  },
+
+  /** Actions wait for a sliding sheet, or a button could move away between press and release. */
+  page: async ({ page }, use) => {
+    await page.addLocatorHandler(page.locator(SLIDING_SHEET).first(), async () => {});
+    await use(page);
   },
 
   /**
