@@ -131,6 +131,15 @@ test.describe('Similar verses', () => {
     await expect(page.getByText('The whole Quran has 30 similar verses.')).toBeVisible();
   });
 
+  test('adds the passages on a slow CPU without hanging', async ({ page, context }) => {
+    const client = await context.newCDPSession(page);
+    for (const rate of [1.5, 2, 3, 4]) {
+      await client.send('Emulation.setCPUThrottlingRate', { rate });
+      await page.goto('/similar?verse=103:1');
+      await expect(page.getByText('No shared passages in this scope.')).toBeVisible();
+    }
+  });
+
   test('says when a verse has no shared passage', async ({ page }) => {
     await page.goto('/similar?verse=103:1');
     await expect(page.getByText('No shared passages in this scope.')).toBeVisible();

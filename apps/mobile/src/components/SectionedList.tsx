@@ -1,7 +1,8 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import { useDeferredValue, useLayoutEffect, useMemo, type ReactNode, type RefObject } from 'react';
+import { useLayoutEffect, useMemo, type ReactNode, type RefObject } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { LIST_KEYBOARD_PROPS } from './listKeyboardProps';
+import { useDelayedValue } from './useDelayedValue';
 
 type ForwardedPropName =
   | 'keyExtractor'
@@ -38,7 +39,7 @@ export function SectionedList<Row extends { kind: string }>({
   ...props
 }: SectionedListProps<Row>): ReactNode {
   // The list computes the position of every row, so it gets the later ones after the first paint.
-  const isPainted = useDeferredValue(rows) === rows;
+  const isPainted = useDelayedValue(rows) === rows;
   const isTruncated = !isPainted && rows.length > FIRST_PAINT_ROW_COUNT;
   const listedRows = useMemo(
     () => (isTruncated ? rows.slice(0, FIRST_PAINT_ROW_COUNT) : rows),

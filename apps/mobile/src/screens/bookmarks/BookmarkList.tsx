@@ -2,9 +2,10 @@ import { LegendList } from '@legendapp/list/react-native';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LIST_KEYBOARD_PROPS } from '@/components/listKeyboardProps';
+import { useDelayedValue } from '@/components/useDelayedValue';
 import { useLocale } from '@/i18n/useLocale';
 import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
@@ -24,8 +25,8 @@ const ESTIMATED_CARD_HEIGHT = 240;
 export function BookmarkList({ items, transfer, ...cardActions }: BookmarkListProps): ReactNode {
   const { formatMessage } = useLocale();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => filterBookmarkItems(items, deferredQuery), [items, deferredQuery]);
+  const delayedQuery = useDelayedValue(query);
+  const matches = useMemo(() => filterBookmarkItems(items, delayedQuery), [items, delayedQuery]);
   const countKey = matches.length < items.length ? 'bookmarks.matchCount' : 'bookmarks.count';
 
   const toolbar = (
@@ -60,7 +61,7 @@ export function BookmarkList({ items, transfer, ...cardActions }: BookmarkListPr
       />
       <LegendList
         // A new query starts at the top.
-        key={deferredQuery}
+        key={delayedQuery}
         data={matches}
         keyExtractor={({ bookmark }) => bookmark.verseId}
         renderItem={({ item }) => <BookmarkCard item={item} {...cardActions} />}

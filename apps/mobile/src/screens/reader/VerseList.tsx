@@ -1,7 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { DisplayMode, VerseLocation } from '@mathani/quran';
 import {
-  startTransition,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -104,7 +103,7 @@ export function VerseList({
 
   const handleReady = (): void => {
     scroller.handleReady();
-    startTransition(() => setDrawDistance(DRAW_DISTANCE_PX));
+    setDrawDistance(DRAW_DISTANCE_PX);
     reportHeadingVisibility(scroller.listRef.current?.getState().scroll ?? 0);
   };
 

@@ -1,8 +1,9 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { VerseLocation } from '@mathani/quran';
 import { SIMILARITY_SCOPES, type SimilarityScope } from '@mathani/quran/similarity';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDelayedValue } from '@/components/useDelayedValue';
 import { useLocale } from '@/i18n/useLocale';
 import { useAppStore } from '@/stores/useAppStore';
 import { Selector } from '@/ui/Selector';
@@ -25,7 +26,7 @@ export function SimilarList({ source }: { source: VerseLocation }): ReactNode {
   const [scope, setScope] = useState<SimilarityScope>('wholeQuran');
   const [isExpanded, setIsExpanded] = useState(false);
   // The passage table is the larger one, so it loads after the pairs have painted.
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useDelayedValue(true, false);
   const pairItems = useMemo(() => buildPairItems(source, scope), [source, scope]);
   const items = useMemo(
     () =>
