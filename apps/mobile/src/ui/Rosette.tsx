@@ -1,6 +1,6 @@
 import { clampNumber } from '@mathani/quran';
 import { memo, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useLocale } from '@/i18n/useLocale';
 import { usePalette } from '@/theme/palette';
@@ -51,7 +51,7 @@ export function RosetteFrame({ size, children }: { size: number; children: React
 /** A number in the eight-point ornament, which grows with the system font size. */
 export const Rosette = memo(function Rosette({ number }: { number: number }): ReactNode {
   const { formatNumber } = useLocale();
-  const fontScale = clampNumber(PixelRatio.getFontScale(), 1, MAX_FONT_SCALE);
+  const fontScale = clampNumber(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   return (
     <RosetteFrame size={BASE_SIZE * fontScale}>
       <Text variant="small" weight="semibold" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
